@@ -22,7 +22,11 @@ const HTTP_CLIENT_IMPORT = {
 };
 
 function restrictImports(files, patterns) {
-  return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
 }
 
 module.exports = defineConfig([

@@ -1,0 +1,3 @@
+import type { Files } from '@/services/adapters/files';
+
+export const fakeFiles: Files = {};

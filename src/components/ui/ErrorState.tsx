@@ -1,0 +1,26 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title: string;
+  description?: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({
+  title,
+  description = 'Something went wrong on our side.',
+  onRetry,
+}: ErrorStateProps): ReactElement {
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      tone="danger"
+      title={title}
+      description={description}
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  );
+}

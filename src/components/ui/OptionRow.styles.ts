@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+
+import { type Palette, RADIUS, SIZES, SPACING } from '@/constants/theme';
+
+export const getStyles = (palette: Palette) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.ms,
+      minHeight: SIZES.settingsRow,
+      marginHorizontal: -SPACING.sm,
+      paddingHorizontal: SPACING.ms,
+      paddingVertical: 10,
+      borderRadius: RADIUS.card,
+    },
+    selectedRow: { backgroundColor: palette.accentTint },
+    disabled: { opacity: 0.5 },
+    texts: { flex: 1 },
+    mark: {
+      width: 24,
+      height: 24,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 2,
+      borderColor: palette.borderStrong,
+    },
+    radio: { borderRadius: RADIUS.pill },
+    checkbox: { borderRadius: RADIUS.chip },
+    selectedMark: { borderColor: palette.accent, backgroundColor: palette.accent },
+  });

@@ -1,0 +1,39 @@
+import { useMemo, useState } from 'react';
+import { Animated, type GestureResponderHandlers, PanResponder } from 'react-native';
+
+import { DURATIONS_MS } from '@/constants/theme';
+
+const DRAG_SLOP = 6;
+const DISMISS_DISTANCE = 80;
+const DISMISS_VELOCITY = 0.8;
+
+export function useDragToDismiss(onDismiss: () => void): {
+  translateY: Animated.Value;
+  panHandlers: GestureResponderHandlers;
+} {
+  const [translateY] = useState(() => new Animated.Value(0));
+
+  const { panHandlers } = useMemo(() => {
+    function resetPosition(): void {
+      Animated.timing(translateY, {
+        toValue: 0,
+        duration: DURATIONS_MS.sheetOut,
+        useNativeDriver: true,
+      }).start();
+    }
+
+    return PanResponder.create({
+      onMoveShouldSetPanResponder: (_event, { dy }) => dy > DRAG_SLOP,
+      onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(0, dy)),
+      onPanResponderRelease: (_event, { dy, vy }) => {
+        if (dy > DISMISS_DISTANCE || vy > DISMISS_VELOCITY) {
+          onDismiss();
+        }
+        resetPosition();
+      },
+      onPanResponderTerminate: resetPosition,
+    });
+  }, [onDismiss, translateY]);
+
+  return { translateY, panHandlers };
+}

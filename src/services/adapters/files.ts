@@ -1,0 +1,3 @@
+export type Files = Record<string, never>;
+
+export const deviceFiles: Files = {};

@@ -1,0 +1,27 @@
+/** "1 store" or "4 stores". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function getInitials(name: string): string {
+  // Array.from splits by code point, so a surrogate pair stays whole.
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0] ?? '');
+  return (
+    initials.length > 1 ? `${initials[0]}${initials.at(-1)}` : initials.join('')
+  ).toUpperCase();
+}
+
+function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** A substring match that ignores case and accents. */
+export function matchesSearch(text: string, searchText: string): boolean {
+  return foldText(text).includes(foldText(searchText.trim()));
+}
