@@ -24,6 +24,10 @@ class AccessTokenClaims:
     expires_at: datetime
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+
+
 def create_access_token(
     settings: Settings, *, account_id: UUID, auth_session_id: UUID, role: StaffRole | None
 ) -> str:
@@ -34,14 +38,12 @@ def create_access_token(
         "role": role,
         "exp": get_current_time() + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
 def decode_access_token(settings: Settings, token: str) -> AccessTokenClaims:
     try:
-        claims = jwt.decode(
-            token, settings.secret_key.get_secret_value(), [ALGORITHM], audience=AUDIENCE
-        )
+        claims = jwt.decode(token, load_signing_key(settings), [ALGORITHM], audience=AUDIENCE)
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The access token is invalid or has expired.") from error
     return AccessTokenClaims(

@@ -1,0 +1,7 @@
+"""ORM classes. Importing this package registers every table on Base.metadata."""
+
+import importlib
+import pkgutil
+
+for module in pkgutil.iter_modules(__path__):
+    importlib.import_module(f"{__name__}.{module.name}")
