@@ -1,0 +1,3 @@
+export { api } from './api';
+export * from './errors';
+export * from './generated/api';

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+
+import { getStyles as getRowStyles } from '@/components/ui/SettingsRow.styles';
+import { SPACING } from '@/constants/theme';
+
+export const getStyles = () =>
+  StyleSheet.create({
+    row: { ...getRowStyles().row, paddingVertical: SPACING.xs },
+    range: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+    label: { flexGrow: 1 },
+  });

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+
+import { type Palette, RADIUS, SIZES, SPACING } from '@/constants/theme';
+
+export const getStyles = (palette: Palette) =>
+  StyleSheet.create({
+    target: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
+    pill: {
+      paddingHorizontal: SPACING.sm,
+      paddingVertical: 7,
+      borderRadius: RADIUS.tile,
+      backgroundColor: palette.surfaceMuted,
+    },
+  });

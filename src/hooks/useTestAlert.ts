@@ -1,0 +1,26 @@
+import { useState } from 'react';
+
+import { type SendTestAlertApiResponse, useSendTestAlertMutation } from '@/api';
+import { registerDevice } from '@/services/notifications/notificationThunks';
+import { useAppDispatch } from '@/store/hooks';
+
+export type TestAlertOutcome = SendTestAlertApiResponse['outcome'] | 'request_failed';
+
+export function useTestAlert() {
+  const dispatch = useAppDispatch();
+  const [requestTestAlert] = useSendTestAlertMutation();
+  const [isSending, setIsSending] = useState(false);
+  const [outcome, setOutcome] = useState<TestAlertOutcome | null>(null);
+
+  async function sendTestAlert(): Promise<void> {
+    setIsSending(true);
+    setOutcome(null);
+    // The server drops a token that the platform has refused.
+    await dispatch(registerDevice());
+    const { data } = await requestTestAlert();
+    setOutcome(data?.outcome ?? 'request_failed');
+    setIsSending(false);
+  }
+
+  return { isSending, outcome, sendTestAlert };
+}

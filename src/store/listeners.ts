@@ -1,0 +1,21 @@
+import { addConnectivityListeners } from '@/services/connectivity/connectivityListeners';
+import { addNotificationListeners } from '@/services/notifications/notificationListeners';
+import { addPresenceListeners } from '@/services/realtime/presenceListeners';
+import { addReferenceDataListeners } from '@/services/referenceDataListeners';
+import { addSessionListeners } from '@/services/session/sessionListeners';
+import { addEvictionListeners } from '@/services/tickets/evictionListeners';
+import { addReadMarkListeners } from '@/services/tickets/readMarkListeners';
+import { addTicketCountListeners } from '@/services/tickets/ticketCountListeners';
+
+import type { AppStartListening } from './types';
+
+export function addListeners(startAppListening: AppStartListening): void {
+  addSessionListeners(startAppListening);
+  addConnectivityListeners(startAppListening);
+  addReferenceDataListeners(startAppListening);
+  addNotificationListeners(startAppListening);
+  addEvictionListeners(startAppListening);
+  addReadMarkListeners(startAppListening);
+  addTicketCountListeners(startAppListening);
+  addPresenceListeners(startAppListening);
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const filterSlice = createSlice({ name: 'filter', initialState: {}, reducers: {} });
