@@ -1,3 +1,14 @@
 export { api } from './api';
 export * from './errors';
 export * from './generated/api';
+export type {
+  AttachmentResponse as Attachment,
+  DraftResponse as Draft,
+  MessageResponse as Message,
+  NotificationPrefsResponse as NotificationPrefs,
+  RequesterResponse as Requester,
+  SavedReplyResponse as SavedReply,
+  SavedViewResponse as SavedView,
+  StoreResponse as Store,
+  TicketResponse as Ticket,
+} from './generated/api';
