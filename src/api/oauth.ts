@@ -1,12 +1,11 @@
 import { type AxiosInstance, isAxiosError } from 'axios';
 
+import type { OAuthErrorResponse, TokenResponse } from './generated/api';
+
 const CLIENT_ID = 'counterdesk-app';
 
 export type Tokens = { accessToken: string; refreshToken: string; expiresAtMs: number };
 export type AuthorizationRequest = { state: string; codeVerifier: string; redirectUri: string };
-
-/** RFC 6749, section 5.1. */
-type TokenResponse = { access_token: string; refresh_token: string; expires_in: number };
 
 function encodeParameters(parameters: Record<string, string>): string {
   return new URLSearchParams({ client_id: CLIENT_ID, ...parameters }).toString();
@@ -54,5 +53,8 @@ export async function revokeRefreshToken(client: AxiosInstance, refreshToken: st
 }
 
 export function isInvalidGrantError(error: unknown): boolean {
-  return isAxiosError<{ error?: string }>(error) && error.response?.data?.error === 'invalid_grant';
+  return (
+    isAxiosError<OAuthErrorResponse | null>(error) &&
+    error.response?.data?.error === 'invalid_grant'
+  );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { type SendTestAlertApiResponse, useSendTestAlertMutation } from '@/api';
+import { type AlertOutcome, useSendTestAlertMutation } from '@/api';
 import { registerDevice } from '@/services/notifications/notificationThunks';
 import { useAppDispatch } from '@/store/hooks';
 
-export type TestAlertOutcome = SendTestAlertApiResponse['outcome'] | 'request_failed';
+export type TestAlertOutcome = AlertOutcome | 'request_failed';
 
 export function useTestAlert() {
   const dispatch = useAppDispatch();

@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { clearAllListeners } from '@reduxjs/toolkit';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
 import type { Adapters } from '@/services/adapters';
@@ -13,7 +14,7 @@ import { restoreStore } from './restoreStore';
 type StoreProviderProps = { adapters: Adapters; children: ReactNode };
 
 /** Renders `children` once the persisted state is restored and the services are running. */
-export function StoreProvider({ adapters, children }: StoreProviderProps) {
+export function StoreProvider({ adapters, children }: StoreProviderProps): ReactElement | null {
   const [readyStore, setReadyStore] = useState<AppStore>();
 
   useEffect(() => {
@@ -25,6 +26,7 @@ export function StoreProvider({ adapters, children }: StoreProviderProps) {
         store.dispatch(startRealtime()),
         store.dispatch(startNotifications()),
         persistor.pause,
+        () => store.dispatch(clearAllListeners()),
       ];
       setReadyStore(store);
       return stopFunctions;

@@ -1,9 +1,8 @@
 import type {
-  Action,
+  ThunkAction,
   ThunkDispatch,
   TypedStartListening,
   UnknownAction,
-  UnsubscribeListener,
 } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
 
@@ -19,12 +18,6 @@ export type ThunkExtra = Adapters & {
 };
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
-/** The first signature is the listener middleware's answer to `addAppListener`. */
-export type AppDispatch = ((action: Action<'listenerMiddleware/add'>) => UnsubscribeListener) &
-  ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
-export type AppThunk<Result = void> = (
-  dispatch: AppDispatch,
-  getState: () => RootState,
-  extra: ThunkExtra,
-) => Result;
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
 export type AppStartListening = TypedStartListening<RootState, AppDispatch, ThunkExtra>;

@@ -306,7 +306,7 @@ const injectedRtkApi = api.injectEndpoints({
 });
 export { injectedRtkApi as generatedApi };
 export type ListTicketsApiResponse =
-  /** status 200 Successful Response */ PageTicketListItemRead;
+  /** status 200 Successful Response */ PageTicketListItem;
 export type ListTicketsApiArg = {
   storeId?: string[];
   status?: TicketStatus[];
@@ -330,18 +330,18 @@ export type GetTicketCountsApiArg = {
   timeZone?: string;
 };
 export type GetTicketApiResponse =
-  /** status 200 Successful Response */ UserTicketRead;
+  /** status 200 Successful Response */ UserTicket;
 export type GetTicketApiArg = {
   ticketId: string;
 };
 export type UpdateTicketApiResponse =
-  /** status 200 Successful Response */ UserTicketRead;
+  /** status 200 Successful Response */ UserTicket;
 export type UpdateTicketApiArg = {
   ticketId: string;
   ticketUpdate: TicketUpdate;
 };
 export type AssignTicketApiResponse =
-  /** status 200 Successful Response */ UserTicketRead;
+  /** status 200 Successful Response */ UserTicket;
 export type AssignTicketApiArg = {
   ticketId: string;
   assigneeUpdate: AssigneeUpdate;
@@ -389,7 +389,7 @@ export type SaveDraftApiArg = {
   draftUpdate: DraftUpdate;
 };
 export type ListRelatedTicketsApiResponse =
-  /** status 200 Successful Response */ RelatedTicketsResponseRead;
+  /** status 200 Successful Response */ RelatedTicketsResponse;
 export type ListRelatedTicketsApiArg = {
   ticketId: string;
 };
@@ -489,7 +489,7 @@ export type ImproveReplyApiArg = {
   improveRequest: ImproveRequest;
 };
 export type GetSocketEventApiResponse =
-  /** status 200 Successful Response */ SocketEventRead;
+  /** status 200 Successful Response */ SocketEvent;
 export type GetSocketEventApiArg = void;
 export type IssueTokensApiResponse =
   /** status 200 Successful Response */ TokenResponse;
@@ -545,44 +545,11 @@ export type TicketListItem = {
   unread: boolean;
   lastReadAt: string | null;
   passage: Passage | null;
-};
-export type TicketListItemRead = {
-  id: string;
-  number: number;
-  version: number;
-  storeId: string;
-  storeName: string;
-  requesterId: string;
-  requesterName: string;
-  requesterKind: RequesterKind;
-  requesterContact: string;
-  subject: string;
-  status: TicketStatus;
-  priority: TicketPriority;
-  channel: TicketChannel;
-  assigneeId: string | null;
-  assigneeName: string | null;
-  createdAt: string;
-  updatedAt: string;
-  lastMessageAt: string;
-  lastMessageSnippet: string;
-  lastMessageKind: MessageKind;
-  lastAuthorId: string;
-  waitingSince: string | null;
-  hasFailedDelivery: boolean;
-  previousTicketId: string | null;
-  unread: boolean;
-  lastReadAt: string | null;
-  passage: Passage | null;
   overdueAt: string | null;
   allowedStatuses: TicketStatus[];
 };
 export type PageTicketListItem = {
   items: TicketListItem[];
-  nextCursor: string | null;
-};
-export type PageTicketListItemRead = {
-  items: TicketListItemRead[];
   nextCursor: string | null;
 };
 export type FieldError = {
@@ -606,34 +573,6 @@ export type TicketCounts = {
   unread: number;
 };
 export type UserTicket = {
-  id: string;
-  number: number;
-  version: number;
-  storeId: string;
-  storeName: string;
-  requesterId: string;
-  requesterName: string;
-  requesterKind: RequesterKind;
-  requesterContact: string;
-  subject: string;
-  status: TicketStatus;
-  priority: TicketPriority;
-  channel: TicketChannel;
-  assigneeId: string | null;
-  assigneeName: string | null;
-  createdAt: string;
-  updatedAt: string;
-  lastMessageAt: string;
-  lastMessageSnippet: string;
-  lastMessageKind: MessageKind;
-  lastAuthorId: string;
-  waitingSince: string | null;
-  hasFailedDelivery: boolean;
-  previousTicketId: string | null;
-  unread: boolean;
-  lastReadAt: string | null;
-};
-export type UserTicketRead = {
   id: string;
   number: number;
   version: number;
@@ -784,32 +723,6 @@ export type TicketResponse = {
   waitingSince: string | null;
   hasFailedDelivery: boolean;
   previousTicketId: string | null;
-};
-export type TicketResponseRead = {
-  id: string;
-  number: number;
-  version: number;
-  storeId: string;
-  storeName: string;
-  requesterId: string;
-  requesterName: string;
-  requesterKind: RequesterKind;
-  requesterContact: string;
-  subject: string;
-  status: TicketStatus;
-  priority: TicketPriority;
-  channel: TicketChannel;
-  assigneeId: string | null;
-  assigneeName: string | null;
-  createdAt: string;
-  updatedAt: string;
-  lastMessageAt: string;
-  lastMessageSnippet: string;
-  lastMessageKind: MessageKind;
-  lastAuthorId: string;
-  waitingSince: string | null;
-  hasFailedDelivery: boolean;
-  previousTicketId: string | null;
   overdueAt: string | null;
   allowedStatuses: TicketStatus[];
 };
@@ -818,17 +731,8 @@ export type UnresolvedRelatedTicket = {
   /** The newest reply or request: the lastSeenMessageId of a send to this ticket. */
   newestMessage: MessageResponse;
 };
-export type UnresolvedRelatedTicketRead = {
-  ticket: TicketResponseRead;
-  /** The newest reply or request: the lastSeenMessageId of a send to this ticket. */
-  newestMessage: MessageResponse;
-};
 export type ResolvedRelatedTicket = {
   ticket: TicketResponse;
-  resolvingReply: MessageResponse;
-};
-export type ResolvedRelatedTicketRead = {
-  ticket: TicketResponseRead;
   resolvingReply: MessageResponse;
 };
 export type RelatedTicketsResponse = {
@@ -836,12 +740,6 @@ export type RelatedTicketsResponse = {
   otherStoreCount: number;
   unresolved: UnresolvedRelatedTicket[];
   resolved: ResolvedRelatedTicket[];
-};
-export type RelatedTicketsResponseRead = {
-  /** The stores in `unresolved`, apart from the viewed ticket's own. */
-  otherStoreCount: number;
-  unresolved: UnresolvedRelatedTicketRead[];
-  resolved: ResolvedRelatedTicketRead[];
 };
 export type StoreSummary = {
   id: string;
@@ -983,30 +881,15 @@ export type TicketCreatedFrame = {
   type: "ticket.created";
   ticket: TicketResponse;
 };
-export type TicketCreatedFrameRead = {
-  type: "ticket.created";
-  ticket: TicketResponseRead;
-};
 export type TicketChangedFrame = {
   type: "ticket.updated" | "assignment.changed";
   ticket: TicketResponse;
   actorId: string | null;
   changeSummary: string | null;
 };
-export type TicketChangedFrameRead = {
-  type: "ticket.updated" | "assignment.changed";
-  ticket: TicketResponseRead;
-  actorId: string | null;
-  changeSummary: string | null;
-};
 export type MessageFrame = {
   type: "message.created" | "message.updated";
   ticket: TicketResponse;
-  message: MessageResponse;
-};
-export type MessageFrameRead = {
-  type: "message.created" | "message.updated";
-  ticket: TicketResponseRead;
   message: MessageResponse;
 };
 export type TicketRemovedFrame = {
@@ -1027,14 +910,6 @@ export type SocketEvent =
   | TicketCreatedFrame
   | TicketChangedFrame
   | MessageFrame
-  | TicketRemovedFrame
-  | PresenceChangedFrame;
-export type SocketEventRead =
-  | ConnectionReadyFrame
-  | PongFrame
-  | TicketCreatedFrameRead
-  | TicketChangedFrameRead
-  | MessageFrameRead
   | TicketRemovedFrame
   | PresenceChangedFrame;
 export type TokenResponse = {

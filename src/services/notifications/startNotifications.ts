@@ -22,19 +22,20 @@ export const startNotifications =
       (ticketId) => selectIsSignedIn(getState()) && ticketId !== getVisibleTicketId(),
     );
 
+    // A tap can open its ticket before the app learns that the session has expired.
+    dispatch(
+      addAppListener({
+        actionCreator: sessionEnded,
+        effect: ({ payload: reason }) => {
+          const ticketId = getVisibleTicketId();
+          if (reason === 'expired' && ticketId) dispatch(notificationTapped(ticketId));
+        },
+      }),
+    );
+
     const unsubscribeFunctions = [
       notifications.addTapListener((ticketId) => dispatch(notificationTapped(ticketId))),
       notifications.addTokenListener((token) => void dispatch(sendDeviceToken(token))),
-      // A tap can open its ticket before the app learns that the session has expired.
-      dispatch(
-        addAppListener({
-          actionCreator: sessionEnded,
-          effect: ({ payload: reason }) => {
-            const ticketId = getVisibleTicketId();
-            if (reason === 'expired' && ticketId) dispatch(notificationTapped(ticketId));
-          },
-        }),
-      ),
     ];
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   };

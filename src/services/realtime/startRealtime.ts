@@ -45,14 +45,14 @@ export const startRealtime =
       client = shouldConnect(getState()) ? dispatch(connectToStore(heartbeat)) : undefined;
     }
 
-    const removeStateListener = dispatch(
+    dispatch(
       addAppListener({
         predicate: (_action, state, previousState) =>
           shouldConnect(state) !== shouldConnect(previousState),
         effect: updateClient,
       }),
     );
-    const removePresenceListener = dispatch(
+    dispatch(
       addAppListener({
         actionCreator: presenceAnnounced,
         effect: ({ payload }) => client?.send({ type: 'presence', ...payload }),
@@ -60,9 +60,5 @@ export const startRealtime =
     );
     updateClient();
 
-    return () => {
-      removeStateListener();
-      removePresenceListener();
-      client?.stop();
-    };
+    return () => client?.stop();
   };
