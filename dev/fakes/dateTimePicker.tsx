@@ -14,7 +14,6 @@ export function FakeDateTimePicker({
   mode,
   label,
   value,
-  minimumDate,
   maximumDate,
   onConfirm,
   onCancel,
@@ -42,7 +41,6 @@ export function FakeDateTimePicker({
         type={mode}
         aria-label={mode === 'date' ? 'Date' : 'Time'}
         defaultValue={moment(value).format(format)}
-        min={minimumDate && moment(minimumDate).format(format)}
         max={maximumDate && moment(maximumDate).format(format)}
         style={{
           padding: SPACING.ms,

@@ -4,16 +4,13 @@ import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import Equal from 'lucide-react-native/icons/equal';
 import Flame from 'lucide-react-native/icons/flame';
 
-import type { Ticket } from '@/api';
+import type { TicketPriority, TicketStatus } from '@/api';
 
 import type { ColorName, Tone } from './theme';
 
-type Status = Ticket['status'];
-type Priority = Ticket['priority'];
+export const STATUSES: TicketStatus[] = ['new', 'open', 'pending', 'on_hold', 'resolved', 'closed'];
 
-export const STATUSES: Status[] = ['new', 'open', 'pending', 'on_hold', 'resolved', 'closed'];
-
-export const STATUS_DISPLAY: Record<Status, { label: string; tone: Tone }> = {
+export const STATUS_DISPLAY: Record<TicketStatus, { label: string; tone: Tone }> = {
   new: { label: 'New', tone: 'accent' },
   open: { label: 'Open', tone: 'indigo' },
   pending: { label: 'Pending', tone: 'warning' },
@@ -22,10 +19,10 @@ export const STATUS_DISPLAY: Record<Status, { label: string; tone: Tone }> = {
   closed: { label: 'Closed', tone: 'neutral' },
 };
 
-export const PRIORITIES: Priority[] = ['low', 'normal', 'high', 'urgent'];
+export const PRIORITIES: TicketPriority[] = ['low', 'normal', 'high', 'urgent'];
 
 export const PRIORITY_DISPLAY: Record<
-  Priority,
+  TicketPriority,
   { label: string; tone: Tone; color: ColorName; icon: LucideIcon }
 > = {
   low: { label: 'Low', tone: 'neutral', color: 'priorityLow', icon: ArrowDown },

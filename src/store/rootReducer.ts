@@ -36,7 +36,7 @@ export function createRootReducer() {
     drafts: persistSlice(resetSliceOn(unsyncedTextDiscarded.match, draftsSlice)),
     unsentMessages: persistSlice(resetSliceOn(unsyncedTextDiscarded.match, unsentMessagesSlice)),
 
-    inbox: persistCache(inboxSlice),
+    inbox: persistCache(inboxSlice, { whitelist: ['lists', 'counts'] }),
     tickets: persistCache(ticketsSlice, {
       whitelist: ['entities', 'recentIds'],
       transforms: ticketLimits,

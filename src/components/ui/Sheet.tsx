@@ -75,8 +75,6 @@ function SheetModal({ isVisible, onHidden, ...panelProps }: SheetProps): ReactEl
       isVisible={isVisible}
       aria-label={title}
       style={styles.modal}
-      statusBarTranslucent
-      navigationBarTranslucent
       deviceWidth={width}
       deviceHeight={height}
       customBackdrop={

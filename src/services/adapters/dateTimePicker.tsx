@@ -11,7 +11,6 @@ export interface DateTimePickerProps {
   label: string;
   /** Android resets an open picker when the time of `value` changes, so never pass the clock. */
   value: Date;
-  minimumDate?: Date;
   maximumDate?: Date;
   onConfirm: (value: Date) => void;
   onCancel: () => void;
