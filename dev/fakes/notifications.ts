@@ -33,13 +33,17 @@ function listenForPushEvents(url: string, listener: (event: PushEvent) => void):
  */
 export function createFakeNotifications(apiUrl: string): Notifications {
   const deviceToken = loadDeviceToken();
-  const tapListeners = new Set<(ticketId: string) => void>();
+  let tapListener: ((ticketId: string) => void) | undefined;
+  let launchTicketId: string | undefined;
   let shouldShowPush = (_ticketId: string | null) => true;
   let presentedPushes: PushEvent[] = [];
 
   function handlePushEvent(event: PushEvent) {
     const { type, ticketId, title } = event;
-    if (type === 'tap' && ticketId) tapListeners.forEach((listener) => listener(ticketId));
+    if (type === 'tap' && ticketId) {
+      if (tapListener) tapListener(ticketId);
+      else launchTicketId = ticketId;
+    }
     if (type === 'push' && shouldShowPush(ticketId)) {
       presentedPushes.push(event);
       console.info(`Push shown: ${title}`);
@@ -63,8 +67,10 @@ export function createFakeNotifications(apiUrl: string): Notifications {
     }),
     addTokenListener: () => () => {},
     addTapListener(listener) {
-      tapListeners.add(listener);
-      return () => tapListeners.delete(listener);
+      if (launchTicketId) listener(launchTicketId);
+      launchTicketId = undefined;
+      tapListener = listener;
+      return () => (tapListener = undefined);
     },
     setForegroundFilter(shouldShow) {
       shouldShowPush = shouldShow;

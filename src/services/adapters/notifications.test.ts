@@ -1,0 +1,45 @@
+import * as ExpoNotifications from 'expo-notifications';
+
+import { deviceNotifications } from './notifications';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+}));
+
+const expoNotifications = jest.mocked(ExpoNotifications);
+
+function buildNotification(identifier: string, data: object) {
+  return { request: { identifier, content: { data } } } as ExpoNotifications.Notification;
+}
+
+it('reports the tap that launched the app, and clears it against a replay', () => {
+  const notification = buildNotification('1', { ticketId: 'A' });
+  expoNotifications.getLastNotificationResponse.mockReturnValue({
+    notification,
+    actionIdentifier: '',
+  });
+  const listener = jest.fn();
+
+  deviceNotifications.addTapListener(listener);
+
+  expect(listener).toHaveBeenCalledWith('A');
+  expect(expoNotifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+it('dismisses by tag a push that Android displayed by itself', async () => {
+  expoNotifications.getPresentedNotificationsAsync.mockResolvedValue([
+    buildNotification('expo-notifications://foreign_notifications?tag=A&id=0', {}),
+    buildNotification('expo-notifications://foreign_notifications?tag=B&id=0', {}),
+  ]);
+
+  await deviceNotifications.dismissNotifications((ticketId) => ticketId === 'A');
+
+  expect(expoNotifications.dismissNotificationAsync.mock.calls).toEqual([
+    ['expo-notifications://foreign_notifications?tag=A&id=0'],
+  ]);
+});
