@@ -281,6 +281,23 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/ws` }),
     }),
+    submitRequest: build.mutation<
+      SubmitRequestApiResponse,
+      SubmitRequestApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/intake`,
+        method: "POST",
+        body: queryArg.intakeRequest,
+      }),
+    }),
+    submitMail: build.mutation<SubmitMailApiResponse, SubmitMailApiArg>({
+      query: (queryArg) => ({
+        url: `/intake/email`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
     issueTokens: build.mutation<IssueTokensApiResponse, IssueTokensApiArg>({
       query: (queryArg) => ({
         url: `/auth/token`,
@@ -491,6 +508,35 @@ export type ImproveReplyApiArg = {
 export type GetSocketEventApiResponse =
   /** status 200 Successful Response */ SocketEvent;
 export type GetSocketEventApiArg = void;
+export type SubmitRequestApiResponse =
+  | /** status 200 Already stored */ IntakeReceipt
+  | /** status 201 Successful Response */ IntakeReceipt;
+export type SubmitRequestApiArg = {
+  intakeRequest: {
+    requester: {
+      name: string;
+      contact: string;
+      kind?: "owner" | "customer";
+    };
+    /** Required unless ticketNumber is given. */
+    subject?: string | null;
+    body: string;
+    /** Of a new ticket; normal if absent. */
+    priority?: ("low" | "normal" | "high" | "urgent") | null;
+    /** Of a new ticket; email if absent. */
+    channel?: ("email" | "webhook") | null;
+    /** The ticket that this answers. */
+    ticketNumber?: number | null;
+    /** Makes a repeated request harmless. */
+    externalId?: string | null;
+  };
+};
+export type SubmitMailApiResponse =
+  | /** status 200 Already stored */ IntakeReceipt
+  | /** status 201 Successful Response */ IntakeReceipt;
+export type SubmitMailApiArg = {
+  body: Blob;
+};
 export type IssueTokensApiResponse =
   /** status 200 Successful Response */ TokenResponse;
 export type IssueTokensApiArg = {
@@ -912,6 +958,11 @@ export type SocketEvent =
   | MessageFrame
   | TicketRemovedFrame
   | PresenceChangedFrame;
+export type IntakeReceipt = {
+  ticketId: string;
+  ticketNumber: number;
+  messageId: string;
+};
 export type TokenResponse = {
   access_token: string;
   token_type: "Bearer";
@@ -995,6 +1046,8 @@ export const {
   useImproveReplyMutation,
   useGetSocketEventQuery,
   useLazyGetSocketEventQuery,
+  useSubmitRequestMutation,
+  useSubmitMailMutation,
   useIssueTokensMutation,
   useRevokeTokenMutation,
   useGetLivenessQuery,

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -474,6 +475,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "ticket_id", name=op.f("pk_ticket_reads")),
     )
     op.create_table(
+        "ticket_terms",
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("is_service_request", sa.Boolean(), nullable=False),
+        sa.Column("terms", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("weights", postgresql.ARRAY(sa.REAL()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["tickets.id"], name=op.f("fk_ticket_terms_ticket_id")
+        ),
+        sa.PrimaryKeyConstraint("ticket_id", name=op.f("pk_ticket_terms")),
+    )
+    op.create_index(
+        op.f("ix_ticket_terms_terms"),
+        "ticket_terms",
+        ["terms"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("message_id", sa.Uuid(), nullable=True),
@@ -494,6 +514,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
     )
     op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
+    op.create_table(
+        "bounces",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_bounces_message_id")
+        ),
+        sa.PrimaryKeyConstraint("message_id", "fingerprint", name=op.f("pk_bounces")),
+    )
     op.create_table(
         "outbox_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
