@@ -1,22 +1,75 @@
+"""Ranks tickets by the dot product of their term weights with those of the viewed ticket."""
+
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import (
+    REAL,
+    ColumnElement,
+    TableValuedAlias,
+    Text,
+    column,
+    func,
+    literal,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from counterdesk.models.ticket import Ticket
+from counterdesk.models.ticket_terms import TicketTerms
+from counterdesk.tickets.similarity.terms import TOPIC_PREFIX
 
-MIN_SIMILARITY = 0.3
+# Chosen for precision on benchmarks/related_tickets/tuning_set.json.
+MIN_SIMILARITY = 0.34
+MIN_SHARED_TERM_COUNT = 2
+# Only the newest tickets that have one of the viewed ticket's heaviest terms are scored.
+KEY_TERM_COUNT = 6
+MAX_CANDIDATE_COUNT = 1_000
 
 
 async def find_similar_tickets(
-    session: AsyncSession, ticket_id: UUID, condition: ColumnElement[bool], *, limit: int
+    session: AsyncSession, source: TicketTerms, condition: ColumnElement[bool], *, limit: int
 ) -> list[UUID]:
-    subject = select(Ticket.subject).where(Ticket.id == ticket_id).correlate(None).scalar_subquery()
-    similarity = func.similarity(Ticket.subject, subject)
+    """Return the ids of the tickets that match condition and resemble source, best first."""
+    candidates = (
+        select(Ticket.id, Ticket.last_message_at, TicketTerms.terms, TicketTerms.weights)
+        .join(TicketTerms)
+        .where(
+            condition,
+            Ticket.id != source.ticket_id,
+            TicketTerms.is_service_request == source.is_service_request,
+            TicketTerms.terms.overlap(source.terms[:KEY_TERM_COUNT]),
+        )
+        .order_by(Ticket.last_message_at.desc())
+        .limit(MAX_CANDIDATE_COUNT)
+        .subquery()
+    )
+    candidate_term = unnest_weights(candidates.c.terms, candidates.c.weights)
+    source_term = unnest_weights(
+        literal(source.terms, ARRAY(Text)), literal(source.weights, ARRAY(REAL))
+    )
+    similarity = func.sum(candidate_term.c.weight * source_term.c.weight)
     statement = (
-        select(Ticket.id)
-        .where(condition, Ticket.id != ticket_id, similarity >= MIN_SIMILARITY)
-        .order_by(similarity.desc())
+        select(candidates.c.id)
+        .join_from(candidates, candidate_term, true())
+        .join(source_term, source_term.c.term == candidate_term.c.term)
+        .group_by(candidates.c.id, candidates.c.last_message_at)
+        .having(
+            similarity >= MIN_SIMILARITY,
+            func.count() >= MIN_SHARED_TERM_COUNT,
+            # The same equipment alone does not make the same problem.
+            func.bool_or(~candidate_term.c.term.startswith(TOPIC_PREFIX)),
+        )
+        .order_by(similarity.desc(), candidates.c.last_message_at.desc())
         .limit(limit)
     )
     return list(await session.scalars(statement))
+
+
+def unnest_weights(
+    terms: ColumnElement[Sequence[str]], weights: ColumnElement[Sequence[float]]
+) -> TableValuedAlias:
+    rows = func.unnest(terms, weights).table_valued(column("term", Text), column("weight", REAL))
+    return rows.render_derived()

@@ -14,6 +14,7 @@ from counterdesk.tickets.assignment import unassign_if_access_ended
 from counterdesk.tickets.requesters import find_or_create_requester
 from counterdesk.tickets.schemas import TicketUpdate
 from counterdesk.tickets.search.indexing import index_ticket_header
+from counterdesk.tickets.similarity.indexing import index_ticket_terms
 from counterdesk.tickets.status import format_status, require_allowed_status, set_status
 from counterdesk.tickets.thread import append_system_message
 
@@ -29,6 +30,7 @@ async def edit_ticket_header(
     if update.subject is not None and update.subject != ticket.subject:
         ticket.subject = update.subject
         await index_ticket_header(session, ticket)
+        await index_ticket_terms(session, Ticket.id == ticket.id)
         await record_edit(session, user, ticket, f"changed the subject to “{ticket.subject}”")
     if update.priority is not None and update.priority is not ticket.priority:
         ticket.priority = update.priority

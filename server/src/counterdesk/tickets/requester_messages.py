@@ -16,6 +16,7 @@ from counterdesk.tickets.locking import select_tickets_for_update
 from counterdesk.tickets.push_triggers import queue_pushes
 from counterdesk.tickets.rules import get_status_after_requester_message, needs_follow_up_ticket
 from counterdesk.tickets.search.indexing import index_ticket_header
+from counterdesk.tickets.similarity.indexing import index_ticket_terms
 from counterdesk.tickets.status import set_status
 from counterdesk.tickets.thread import append_message, append_system_message
 
@@ -118,6 +119,7 @@ async def append_first_message(
     session: AsyncSession, ticket: Ticket, sender: Requester, content: MessageContent
 ) -> Message:
     message = await append_requester_message(session, ticket, sender, content)
+    await index_ticket_terms(session, Ticket.id == ticket.id)
     await queue_pushes(session, ticket, message, PushTrigger.NEW_TICKET)
     return message
 
