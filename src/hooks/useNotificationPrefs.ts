@@ -1,16 +1,16 @@
 import { type NotificationPrefs, useGetNotificationPrefsQuery } from '@/api';
-import { updateNotificationPrefs } from '@/services/notifications/notificationThunks';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { prefsChanged, selectUnsavedPrefs } from '@/store/slices/notificationsSlice';
 
 export function useNotificationPrefs() {
   const dispatch = useAppDispatch();
-  const { data: prefs, isError, refetch } = useGetNotificationPrefsQuery();
+  const { data: storedPrefs, isError, refetch } = useGetNotificationPrefsQuery();
+  const unsavedPrefs = useAppSelector(selectUnsavedPrefs);
 
   return {
-    prefs,
+    prefs: storedPrefs && { ...storedPrefs, ...unsavedPrefs },
     isError,
     refetch,
-    updatePrefs: (changes: Partial<NotificationPrefs>) =>
-      void dispatch(updateNotificationPrefs(changes)),
+    updatePrefs: (changes: Partial<NotificationPrefs>) => void dispatch(prefsChanged(changes)),
   };
 }

@@ -1,5 +1,6 @@
 import { addConnectivityListeners } from '@/services/connectivity/connectivityListeners';
 import { addNotificationListeners } from '@/services/notifications/notificationListeners';
+import { addPrefsListeners } from '@/services/notifications/prefsListeners';
 import { addPresenceListeners } from '@/services/realtime/presenceListeners';
 import { addReferenceDataListeners } from '@/services/referenceDataListeners';
 import { addSessionListeners } from '@/services/session/sessionListeners';
@@ -14,6 +15,7 @@ export function addListeners(startAppListening: AppStartListening): void {
   addConnectivityListeners(startAppListening);
   addReferenceDataListeners(startAppListening);
   addNotificationListeners(startAppListening);
+  addPrefsListeners(startAppListening);
   addEvictionListeners(startAppListening);
   addReadMarkListeners(startAppListening);
   addTicketCountListeners(startAppListening);

@@ -6,14 +6,7 @@ import { resyncRequested, sessionStarted } from '@/store/actions';
 import type { AppStore } from '@/store/createAppStore';
 import { messageDisplayed } from '@/store/slices/readMarksSlice';
 import { signedIn } from '@/store/slices/sessionSlice';
-import {
-  buildNotificationPrefs,
-  buildUser,
-  createMockNotifications,
-  createTestStore,
-  fakeServer,
-} from '@/testing';
-import { getTimeZone } from '@/utils/time';
+import { buildUser, createMockNotifications, createTestStore, fakeServer } from '@/testing';
 
 import { startNotifications } from './startNotifications';
 
@@ -102,15 +95,4 @@ it('shows no push in the foreground after sign-out', async () => {
   await store.dispatch(endSession('signed_out'));
 
   expect(notifications.setForegroundFilter.mock.lastCall[0]('A')).toBe(false);
-});
-
-it("saves the phone's time zone once when the server holds another", async () => {
-  const prefs = buildNotificationPrefs({ timeZone: 'Pacific/Chatham' });
-  fakeServer.respond('GET /me/notification-prefs', prefs);
-  fakeServer.respond('PUT /me/notification-prefs', prefs);
-
-  await dispatchAndSettle(sessionStarted());
-
-  const requests = fakeServer.getRequests('PUT /me/notification-prefs');
-  expect(requests.map(({ body }) => body)).toEqual([{ ...prefs, timeZone: getTimeZone() }]);
 });

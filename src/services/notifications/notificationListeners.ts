@@ -8,11 +8,8 @@ import { messageDisplayed } from '@/store/slices/readMarksSlice';
 import { selectUnreadCount } from '@/store/slices/referenceDataSlice';
 import { selectIsSignedIn } from '@/store/slices/sessionSlice';
 import type { AppStartListening } from '@/store/types';
-import { getTimeZone } from '@/utils/time';
 
 import { checkPermission, registerDevice } from './notificationThunks';
-
-const { getNotificationPrefs, getTicketCounts, updateNotificationPrefs } = api.endpoints;
 
 export function addNotificationListeners(startAppListening: AppStartListening): void {
   startAppListening({
@@ -29,22 +26,8 @@ export function addNotificationListeners(startAppListening: AppStartListening): 
     },
   });
 
-  // Quiet hours are local times. Once per resync, because saving refetches the preferences.
   startAppListening({
-    matcher: isAnyOf(sessionStarted, resyncRequested),
-    effect: async (_action, { cancelActiveListeners, dispatch, take }) => {
-      cancelActiveListeners();
-      const [{ payload: prefs }] = await take(getNotificationPrefs.matchFulfilled);
-      const timeZone = getTimeZone();
-      if (prefs.timeZone === timeZone) return;
-      await dispatch(
-        updateNotificationPrefs.initiate({ notificationPrefsUpdate: { ...prefs, timeZone } }),
-      );
-    },
-  });
-
-  startAppListening({
-    matcher: isAnyOf(getTicketCounts.matchFulfilled, sessionEnded),
+    matcher: isAnyOf(api.endpoints.getTicketCounts.matchFulfilled, sessionEnded),
     effect: (_action, { extra, getState }) =>
       extra.notifications.setBadgeCount(selectUnreadCount(getState())),
   });

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { api } from '@/api';
+import { api, type NotificationPrefs } from '@/api';
 import type { NotificationPermission } from '@/services/adapters/notifications';
 
 import { sessionEnded } from '../actions';
@@ -12,6 +12,8 @@ type NotificationsState = {
   isDeviceRegistered: boolean;
   /** The ticket to open as soon as a user is signed in. */
   tappedTicketId: string | null;
+  /** Shown over the server's preferences until their request settles. */
+  unsavedPrefs: Partial<NotificationPrefs>;
 };
 
 const initialState: NotificationsState = {
@@ -19,6 +21,7 @@ const initialState: NotificationsState = {
   isPromptDismissed: false,
   isDeviceRegistered: false,
   tappedTicketId: null,
+  unsavedPrefs: {},
 };
 
 export const notificationsSlice = createSlice({
@@ -34,6 +37,14 @@ export const notificationsSlice = createSlice({
     notificationTapped(state, { payload: ticketId }: PayloadAction<string>) {
       state.tappedTicketId = ticketId;
     },
+    prefsChanged(state, action: PayloadAction<Partial<NotificationPrefs>>) {
+      Object.assign(state.unsavedPrefs, action.payload);
+    },
+    prefsChangesSettled(state, { payload: changes }: PayloadAction<Partial<NotificationPrefs>>) {
+      for (const field of Object.keys(changes) as (keyof NotificationPrefs)[]) {
+        if (state.unsavedPrefs[field] === changes[field]) delete state.unsavedPrefs[field];
+      }
+    },
     tappedTicketOpened(state) {
       state.tappedTicketId = null;
     },
@@ -41,6 +52,7 @@ export const notificationsSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(sessionEnded, (state) => {
+        state.unsavedPrefs = {};
         state.isPromptDismissed = false;
         state.isDeviceRegistered = false;
       })
@@ -56,15 +68,23 @@ export const notificationsSlice = createSlice({
     selectShouldShowPrompt: (state) =>
       state.permission === 'undetermined' && !state.isPromptDismissed,
     selectIsDeviceRegistered: (state) => state.isDeviceRegistered,
+    selectUnsavedPrefs: (state) => state.unsavedPrefs,
     selectTappedTicketId: (state) => state.tappedTicketId,
   },
 });
 
-export const { notificationTapped, permissionChecked, promptDismissed, tappedTicketOpened } =
-  notificationsSlice.actions;
+export const {
+  notificationTapped,
+  permissionChecked,
+  prefsChanged,
+  prefsChangesSettled,
+  promptDismissed,
+  tappedTicketOpened,
+} = notificationsSlice.actions;
 export const {
   selectIsDeviceRegistered,
   selectNotificationPermission,
   selectShouldShowPrompt,
   selectTappedTicketId,
+  selectUnsavedPrefs,
 } = notificationsSlice.selectors;
