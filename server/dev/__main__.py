@@ -1,0 +1,3 @@
+from dev.commands import app
+
+app(prog_name="python -m dev")
