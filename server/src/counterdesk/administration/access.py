@@ -11,7 +11,6 @@ from counterdesk.auth.accounts import revoke_account_access
 from counterdesk.core.events import AccessChangedEvent, publish_events
 from counterdesk.models.staff import StaffUser, StoreAccess
 from counterdesk.models.store import Store
-from counterdesk.tickets.assignment import unassign_unresolved_tickets
 
 
 async def grant_store_access(
@@ -34,7 +33,7 @@ async def revoke_store_access(
     )
     # Events arrive in order, so the user's sockets close before the tickets' events reach them.
     await publish_events(session, AccessChangedEvent(user_id=user.id))
-    await unassign_unresolved_tickets(session, user_id=user.id, store_ids=store_ids)
+    await unassign_tickets(session, user, store_ids)
 
 
 async def deactivate_staff_user(session: AsyncSession, user: StaffUser) -> None:
@@ -43,4 +42,13 @@ async def deactivate_staff_user(session: AsyncSession, user: StaffUser) -> None:
     await publish_events(session, AccessChangedEvent(user_id=user.id))
     await revoke_account_access(session, user.auth_subject)
     store_ids = list(await session.scalars(select(Store.id)))
+    await unassign_tickets(session, user, store_ids)
+
+
+async def unassign_tickets(
+    session: AsyncSession, user: StaffUser, store_ids: Sequence[UUID]
+) -> None:
+    # Imported here: tickets loads FastAPI and Celery, which would slow every other CLI command.
+    from counterdesk.tickets.assignment import unassign_unresolved_tickets
+
     await unassign_unresolved_tickets(session, user_id=user.id, store_ids=store_ids)

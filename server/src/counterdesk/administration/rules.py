@@ -1,5 +1,7 @@
 """Validation of what operators type. Each function returns the value in its stored form."""
 
+import unicodedata
+
 from pydantic import AnyHttpUrl, ValidationError
 
 from counterdesk.core.errors import InvalidFieldError
@@ -15,6 +17,8 @@ def validate_name(name: str) -> str:
         raise InvalidFieldError(
             "name", f"name must be 1..{MAX_NAME_LENGTH} characters, got {len(name)}"
         )
+    if any(unicodedata.category(character) == "Cc" for character in name):
+        raise InvalidFieldError("name", f"name must not contain control characters, got {name!r}")
     return name
 
 

@@ -30,6 +30,8 @@ def describe_invalid_settings(error: ValidationError) -> str:
         name = str(item["loc"][0]).upper() if item["loc"] else "settings"
         if item["type"] == "missing":
             missing_names.append(name)
+        elif item["type"] == "too_short":
+            problems.append(f"{name}: must be {item['ctx']['min_length']} characters or more")
         else:
             problems.append(f"{name}: {item['msg'].removeprefix('Value error, ')}")
     if missing_names:

@@ -1,16 +1,19 @@
 from typing import Annotated
 
+import structlog
 import typer
 import uvicorn
 
 from counterdesk.cli.runtime import create_command_app
 from counterdesk.cli.startup import load_verified_settings
+from counterdesk.core.logging import configure_logging
 
 # The app sends only heartbeats and presence.
 MAX_SOCKET_FRAME_BYTES = 4096
 GRACEFUL_SHUTDOWN_TIMEOUT_SECONDS = 25
 
 app = create_command_app()
+logger = structlog.get_logger()
 
 
 @app.command("serve")
@@ -21,6 +24,8 @@ def serve_api(
 ) -> None:
     """Run the API. Put a TLS proxy in front of it."""
     settings = load_verified_settings()
+    configure_logging()
+    logger.info("api_starting", host=host, port=port, workers=workers)
     uvicorn.run(
         "counterdesk.main:create_release_app",
         factory=True,
@@ -30,6 +35,7 @@ def serve_api(
         forwarded_allow_ips=settings.forwarded_allow_ips,
         # Paths hold invite tokens. The app logs each request by its route instead.
         access_log=False,
+        log_config=None,
         server_header=False,
         ws_max_size=MAX_SOCKET_FRAME_BYTES,
         # A compression context costs memory for each socket, and events are small.

@@ -3,6 +3,8 @@
 import asyncio
 import tempfile
 
+from pydantic import RedisDsn, ValidationError
+
 from counterdesk.cli.schema import require_current_schema
 from counterdesk.core.errors import UnavailableError
 from counterdesk.core.settings import ReleaseSettings, Settings
@@ -19,8 +21,16 @@ def require_writable_attachment_directory(settings: Settings) -> None:
         ) from error
 
 
+def require_valid_redis_url(settings: Settings) -> None:
+    try:
+        RedisDsn(settings.redis_url)
+    except ValidationError as error:
+        raise UnavailableError(f"REDIS_URL: {error.errors()[0]['msg']}") from None
+
+
 def load_verified_settings() -> Settings:
     settings = ReleaseSettings()
+    require_valid_redis_url(settings)
     require_writable_attachment_directory(settings)
     asyncio.run(require_current_schema())
     return settings

@@ -3,7 +3,7 @@
 {% block before_title %}{{ step_indicator(1, 2) }}{% endblock %}
 {% block title %}Sign in{% endblock %}
 {% block content %}
-<p class="lead">Use your staff account. Next, you'll enter a code from your authenticator app.</p>
+<p class="lead">Your password, then a 6-digit code.</p>
 <form method="post">
   <div class="field">
     <label for="email">Work email</label>

@@ -57,7 +57,7 @@ footer { margin-top: auto; color: var(--text-muted); font-size: 0.8125rem; text-
 .card { display: flex; align-items: center; gap: 12px; padding: 12px; border: 1px solid var(--border); border-radius: 12px; background: var(--surface); }
 .card > p { min-width: 0; }
 .account { min-height: 62px; padding-block: 8px; font-size: 0.9375rem; font-weight: 600; }
-.account .email { flex: 1; }
+.account .email { flex: 1; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
 .enrollment, .recovery { flex-direction: column; padding: 16px; text-align: center; }
 .enrollment { padding-bottom: 4px; }
 .enrollment img { max-width: 100%; height: auto; border-radius: 10px; }

@@ -1,0 +1,111 @@
+import threading
+import time
+from http.server import BaseHTTPRequestHandler, HTTPServer
+
+import pytest
+from aiosmtpd.controller import Controller
+from aiosmtpd.handlers import Sink
+
+from counterdesk.auth.second_factor import encrypt_totp_secret
+from counterdesk.models.account import Account
+from tests.support.api import send_message
+
+
+class HealthHandler(BaseHTTPRequestHandler):
+    def do_GET(self):
+        self.send_response_only(200 if self.path in ("/healthz", "/v1/models") else 404)
+        self.end_headers()
+
+
+@pytest.fixture
+def http_service_url():
+    with HTTPServer(("127.0.0.1", 0), HealthHandler) as server:
+        threading.Thread(target=server.serve_forever, args=(0.01,)).start()
+        yield f"http://127.0.0.1:{server.server_port}"
+        server.shutdown()
+
+
+@pytest.fixture(autouse=True)
+def smtp_server(cli, monkeypatch, unused_tcp_port_factory):
+    controller = Controller(Sink(), hostname="127.0.0.1", port=unused_tcp_port_factory())
+    controller.start()
+    monkeypatch.setenv("SMTP_URL", f"smtp://127.0.0.1:{controller.port}")
+    yield
+    controller.stop()
+
+
+async def get_service_state(cli, name):
+    return (await cli.read_json("status"))["services"][name]["state"]
+
+
+async def test_optional_services_that_are_off_are_no_failure(cli):
+    result = await cli.run("status")
+
+    assert result.exit_code == 0
+    assert "PUSH_GATEWAY_URL is not set" in result.stdout
+
+
+@pytest.mark.parametrize(
+    ("setting", "scheme", "service"),
+    [
+        ("DATABASE_URL", "postgresql", "database"),
+        ("REDIS_URL", "redis", "redis"),
+        ("SMTP_URL", "smtp", "smtp"),
+        ("IMAP_URL", "imap", "mailbox"),
+        ("PUSH_GATEWAY_URL", "http", "push"),
+    ],
+)
+async def test_unreachable_service_fails_without_showing_its_password(
+    cli, monkeypatch, unused_tcp_port, setting, scheme, service
+):
+    monkeypatch.setenv(setting, f"{scheme}://user:hunter2@127.0.0.1:{unused_tcp_port}")
+
+    result = await cli.run("status")
+
+    assert result.exit_code == 1
+    assert [service, "failed"] in [line.split()[:2] for line in result.stdout.splitlines()]
+    assert "hunter2" not in result.output
+
+
+async def test_answering_push_relay_is_ok(cli, monkeypatch, http_service_url):
+    monkeypatch.setenv("PUSH_GATEWAY_URL", http_service_url)
+
+    assert await get_service_state(cli, "push") == "ok"
+
+
+@pytest.mark.parametrize(("path", "state"), [("/v1", "ok"), ("", "failed")])
+async def test_model_server_url_must_include_v1(cli, monkeypatch, http_service_url, path, state):
+    monkeypatch.setenv("AI_BASE_URL", http_service_url + path)
+    monkeypatch.setenv("AI_MODEL", "test-model")
+
+    assert await get_service_state(cli, "ai") == state
+
+
+async def test_wrong_encryption_key_fails(cli, monkeypatch, factory, settings):
+    encrypted_secret = encrypt_totp_secret(settings, "JBSWY3DPEHPK3PXP")
+    await factory.add_row(Account(email="a@example.com", encrypted_totp_secret=encrypted_secret))
+    monkeypatch.setenv("TOTP_ENCRYPTION_KEY", "not-the-key-that-encrypted-the-secret")
+
+    assert await get_service_state(cli, "encryptionKey") == "failed"
+
+
+async def test_outbox_backlog_is_counted_by_kind(cli, agent_client, ticket):
+    await send_message(agent_client, ticket)
+
+    report = await cli.read_json("status")
+
+    assert report["outboxBacklog"] == {"mail": 1, "webhook": 0, "push": 0}
+
+
+async def test_overdue_outbox_entry_fails(cli, agent_client, ticket, time_machine):
+    await send_message(agent_client, ticket)
+    time_machine.move_to(time.time() + 3 * 60)
+
+    assert await get_service_state(cli, "outbox") == "failed"
+
+
+@pytest.mark.usefixtures("agent")
+async def test_store_with_only_deactivated_staff_is_reported(cli, factory, other_store):
+    await factory.update_row(await factory.create_staff_user(other_store), active=False)
+
+    assert (await cli.read_json("status"))["storesWithoutStaff"] == ["Store B"]
