@@ -1,4 +1,6 @@
+import { addAttachmentListeners } from '@/services/attachments/attachmentListeners';
 import { addConnectivityListeners } from '@/services/connectivity/connectivityListeners';
+import { addDraftSyncListeners } from '@/services/draftSync/draftSyncListeners';
 import { addNotificationListeners } from '@/services/notifications/notificationListeners';
 import { addPrefsListeners } from '@/services/notifications/prefsListeners';
 import { addPresenceListeners } from '@/services/realtime/presenceListeners';
@@ -20,4 +22,6 @@ export function addListeners(startAppListening: AppStartListening): void {
   addReadMarkListeners(startAppListening);
   addTicketCountListeners(startAppListening);
   addPresenceListeners(startAppListening);
+  addDraftSyncListeners(startAppListening);
+  addAttachmentListeners(startAppListening);
 }

@@ -18,6 +18,16 @@ import { sessionSlice } from './slices/sessionSlice';
 import { threadsSlice } from './slices/threadsSlice';
 import { ticketsSlice } from './slices/ticketsSlice';
 import { unsentMessagesSlice } from './slices/unsentMessagesSlice';
+import { uploadsSlice } from './slices/uploadsSlice';
+
+// One storage key, so that text moves between a draft and an unsent message in a single write.
+const composerSlice = {
+  name: 'composer',
+  reducer: combineReducers({
+    drafts: draftsSlice.reducer,
+    unsentMessages: unsentMessagesSlice.reducer,
+  }),
+};
 
 /** A persisted reducer holds its own write queue, so each store needs a new root reducer. */
 export function createRootReducer() {
@@ -25,6 +35,7 @@ export function createRootReducer() {
     [api.reducerPath]: api.reducer,
     connection: connectionSlice.reducer,
     presence: presenceSlice.reducer,
+    uploads: uploadsSlice.reducer,
 
     session: persistSlice(sessionSlice, { whitelist: ['user'] }),
     preferences: persistSlice(preferencesSlice),
@@ -33,8 +44,7 @@ export function createRootReducer() {
     }),
     filter: persistSlice(resetSliceOn(isCacheWipe, filterSlice)),
 
-    drafts: persistSlice(resetSliceOn(unsyncedTextDiscarded.match, draftsSlice)),
-    unsentMessages: persistSlice(resetSliceOn(unsyncedTextDiscarded.match, unsentMessagesSlice)),
+    composer: persistSlice(resetSliceOn(unsyncedTextDiscarded.match, composerSlice)),
 
     inbox: persistCache(inboxSlice, { whitelist: ['lists', 'counts'] }),
     tickets: persistCache(ticketsSlice, {

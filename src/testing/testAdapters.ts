@@ -2,6 +2,8 @@ import type { Adapters } from '@/services/adapters';
 import type { Notifications } from '@/services/adapters/notifications';
 import type { TokenStorage } from '@/services/adapters/tokenStorage';
 
+import { createMockFiles } from './mockFiles';
+
 export function createMemoryTokenStorage(secrets: Record<string, unknown> = {}): TokenStorage {
   const items = new Map(
     Object.entries(secrets).map(([key, value]) => [key, JSON.stringify(value)]),
@@ -35,7 +37,7 @@ export function createMockNotifications() {
   } satisfies Notifications;
 }
 
-/** A test that uses the `files` or `DateTimePicker` adapter passes its own in `overrides`. */
+/** A test that uses the `DateTimePicker` adapter passes its own in `overrides`. */
 export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters {
   return {
     apiUrl: 'http://127.0.0.1:1',
@@ -47,7 +49,7 @@ export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters 
     },
     notifications: createMockNotifications(),
     DateTimePicker: () => null,
-    files: {} as Adapters['files'],
+    files: createMockFiles(),
     ...overrides,
   };
 }
