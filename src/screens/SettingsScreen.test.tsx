@@ -1,6 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { appStateChanged } from '@/store/slices/connectionSlice';
+import { draftEdited } from '@/store/slices/draftsSlice';
+import { selectIsSignedIn } from '@/store/slices/sessionSlice';
 import {
   buildNotificationPrefs,
   buildUser,
@@ -97,4 +99,17 @@ it('says why a test alert was not sent', async () => {
   await pressButton('Send a test alert');
 
   expect(await screen.findByText(/alert service isn't answering/)).toBeVisible();
+});
+
+it('asks before a sign-out that would delete unsynced text', async () => {
+  const { store } = await renderSettings();
+  await act(async () => {
+    setOnline(store, false);
+    store.dispatch(draftEdited({ ticketId: 'ticket-1', body: 'Restart the router' }));
+  });
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Sign out and lose unsent text?')).toBeOnTheScreen();
+  expect(selectIsSignedIn(store.getState())).toBe(true);
 });

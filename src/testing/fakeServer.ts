@@ -6,8 +6,10 @@ export type FakeRequest = {
   method: string;
   path: string;
   pathParams: Record<string, string>;
+  /* eslint-disable @typescript-eslint/no-explicit-any -- each test knows its route's shapes */
   query: Record<string, any>;
   body: any;
+  /* eslint-enable @typescript-eslint/no-explicit-any */
   authorization: string | undefined;
 };
 type Handler = (request: FakeRequest) => unknown;
