@@ -7,6 +7,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from counterdesk.ai.routes import router as ai_router
 from counterdesk.attachments.routes import router as attachments_router
@@ -68,11 +69,12 @@ def create_routed_app() -> FastAPI:
         lifespan=run_lifespan,
         responses=PROBLEM_RESPONSES,
         generate_unique_id_function=get_operation_id,
-        max_body_size=MAX_JSON_BODY_BYTES,
         # The interactive docs load scripts from a third party.
         docs=None,
     )
     add_problem_handlers(app)
+    # Each middleware wraps those added before it. A route may raise the body limit.
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.add_middleware(BodyLimitProblemMiddleware)
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:

@@ -20,6 +20,17 @@ async def list_tickets(client, **parameters):
     return response.raise_for_status().json()["items"]
 
 
+async def list_ticket_numbers(client, **parameters):
+    """Follow the cursors through every page."""
+    page = (await client.get("/tickets", params=parameters)).raise_for_status().json()
+    numbers = [item["number"] for item in page["items"]]
+    if page["nextCursor"] is None:
+        return numbers
+    return numbers + await list_ticket_numbers(
+        client, **parameters | {"cursor": page["nextCursor"]}
+    )
+
+
 async def list_messages(client, ticket):
     """Return the newest page of the thread, newest first."""
     response = await client.get(f"/tickets/{ticket.id}/messages")

@@ -32,7 +32,6 @@ def configure_logging() -> None:
     structlog.configure(
         processors=[*shared_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
         logger_factory=structlog.stdlib.LoggerFactory(),
-        cache_logger_on_first_use=True,
     )
     handler = logging.StreamHandler()
     handler.setFormatter(
@@ -46,7 +45,7 @@ def configure_logging() -> None:
 
 
 class RequestLogMiddleware:
-    """Logs each request by its route template, since paths and queries hold tokens and text."""
+    """Logs each request by the name of its route, since paths and queries hold tokens and text."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -76,7 +75,7 @@ class RequestLogMiddleware:
             logger.info(
                 "request",
                 method=scope["method"],
-                route=getattr(scope.get("route"), "path", None),
+                route=getattr(scope.get("route"), "name", None),
                 status=status,
                 duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
             )

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from http import HTTPStatus
+from itertools import takewhile
 from typing import Any
 
 import structlog
@@ -90,10 +91,11 @@ def build_body_too_large_response(scope: Scope) -> JSONResponse:
 
 def convert_validation_error(error: Mapping[str, Any]) -> FieldError:
     """Name the field and the reason. The input is left out, because it may be private."""
-    path = [str(part) for part in error["loc"]]
     if error["type"] == "json_invalid":
         return FieldError(field="body", message=f"Invalid JSON: {error['ctx']['error']}")
-    field = ".".join(path[1:] or path).encode(errors="replace").decode()
+    # loc starts with the source, such as "query", and may end with a list index.
+    names = takewhile(lambda part: isinstance(part, str), error["loc"][1:])
+    field = (".".join(names) or error["loc"][0]).encode(errors="replace").decode()
     return FieldError(field=field, message=error["msg"].removeprefix("Value error, "))
 
 

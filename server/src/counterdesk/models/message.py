@@ -45,7 +45,8 @@ class Message(Base):
         UniqueConstraint("ticket_id", "sequence_number"),
         build_idempotency_index("client_message_id", "ticket_id", "author_id"),
         build_idempotency_index("external_id", "intake_store_id"),
-        build_idempotency_index("mail_message_id", "intake_store_id"),
+        # Not unique: some devices reuse one Message-ID for different mails.
+        Index(None, "mail_message_id", postgresql_where=text("mail_message_id IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]
@@ -67,7 +68,7 @@ class Message(Base):
     delivery_error: Mapped[str | None]
 
     client_message_id: Mapped[str | None]
-    # The store within which external_id and mail_message_id are unique.
+    # The store within which external_id is unique.
     intake_store_id: Mapped[UUID | None] = mapped_column(ForeignKey("stores.id"))
     external_id: Mapped[str | None]
     mail_message_id: Mapped[str | None]

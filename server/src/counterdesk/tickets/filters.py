@@ -6,7 +6,14 @@ from typing import Annotated, Literal
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from pydantic import AfterValidator, Field, ValidationInfo, field_validator
+from pydantic import (
+    AfterValidator,
+    Field,
+    ValidationInfo,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+    field_validator,
+)
 from sqlalchemy import ColumnElement
 
 from counterdesk.auth.current_user import Principal
@@ -26,12 +33,22 @@ def check_folded_length(query: str) -> str:
     return query
 
 
+def report_one_assignee_error(value: object, validate: ValidatorFunctionWrapHandler) -> object:
+    """Replace the error of each union member with one error on the field itself."""
+    try:
+        return validate(value)
+    except ValueError:
+        raise ValueError("must be anyone, me, unassigned or a staff user's id") from None
+
+
 SearchText = Annotated[
     SingleLineText,
     Field(min_length=MIN_QUERY_LENGTH, max_length=MAX_QUERY_LENGTH),
     AfterValidator(check_folded_length),
 ]
-AssigneeChoice = Literal["anyone", "me", "unassigned"] | UUID
+AssigneeChoice = Annotated[
+    Literal["anyone", "me", "unassigned"] | UUID, WrapValidator(report_one_assignee_error)
+]
 
 
 class TicketFilter(RequestSchema):

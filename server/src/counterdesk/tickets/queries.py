@@ -1,6 +1,5 @@
 """Reading tickets. These select columns, which is faster than loading ORM objects."""
 
-from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
@@ -38,12 +37,6 @@ IS_UNREAD: ColumnElement[bool] = and_(
 USER_TICKET_QUERY = TICKET_QUERY.add_columns(
     TicketRead.last_read_at, IS_UNREAD.label("unread")
 ).outerjoin(TicketRead, READ_MARK_JOIN)
-
-
-async def load_tickets(session: AsyncSession, ticket_ids: Collection[UUID]) -> list[TicketResponse]:
-    """Load tickets with no access check; the caller authorizes each by its store_id."""
-    result = await session.execute(TICKET_QUERY.where(Ticket.id.in_(ticket_ids)))
-    return [TicketResponse.model_validate(dict(row)) for row in result.mappings()]
 
 
 async def load_user_ticket(session: AsyncSession, user: Principal, ticket_id: UUID) -> UserTicket:

@@ -120,7 +120,8 @@ async def append_first_message(
 ) -> Message:
     message = await append_requester_message(session, ticket, sender, content)
     await index_ticket_terms(session, Ticket.id == ticket.id)
-    await queue_pushes(session, ticket, message, PushTrigger.NEW_TICKET)
+    if not content.is_auto_reply:
+        await queue_pushes(session, ticket, message, PushTrigger.NEW_TICKET)
     return message
 
 

@@ -441,6 +441,13 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_messages_mail_message_id"),
+        "messages",
+        ["mail_message_id"],
+        unique=False,
+        postgresql_where=sa.text("mail_message_id IS NOT NULL"),
+    )
+    op.create_index(
         "uq_messages_client_message_id",
         "messages",
         ["client_message_id", "ticket_id", "author_id"],
@@ -453,13 +460,6 @@ def upgrade() -> None:
         ["external_id", "intake_store_id"],
         unique=True,
         postgresql_where=sa.text("external_id IS NOT NULL"),
-    )
-    op.create_index(
-        "uq_messages_mail_message_id",
-        "messages",
-        ["mail_message_id", "intake_store_id"],
-        unique=True,
-        postgresql_where=sa.text("mail_message_id IS NOT NULL"),
     )
     op.create_table(
         "ticket_reads",

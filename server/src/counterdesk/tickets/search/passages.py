@@ -33,7 +33,9 @@ def build_passage(message_text: str, query: str) -> Passage:
     folded_query = fold_text(query)
     folded_start = fold_text(text).index(folded_query)
     start = find_original_index(text, folded_start)
-    end = find_original_index(text, folded_start + len(folded_query))
+    # The match ends after the character, accents included, that its last folded character is from.
+    last_index = find_original_index(text, folded_start + len(folded_query) - 1)
+    end = max(last_index + 1, find_original_index(text, folded_start + len(folded_query)))
 
     before = text[:start]
     if len(before) > MAX_BEFORE_LENGTH:
