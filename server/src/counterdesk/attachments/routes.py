@@ -1,5 +1,6 @@
 from http import HTTPStatus
 from typing import Annotated
+from urllib.parse import unquote
 from uuid import UUID
 
 import aiofiles.os
@@ -65,6 +66,8 @@ async def upload_attachment(
         upload = form.get("file")
         if not isinstance(upload, UploadFile):
             raise InvalidFieldError("file", "Send one file in the multipart field named file.")
+        # React Native percent-encodes the file name.
+        upload.filename = unquote(upload.filename or "")
         file = IncomingFile.from_upload(upload)
         check_total_upload_size(file.size_bytes)
         [attachment] = await store_files(context, [file], uploader_id=user.id)

@@ -4,7 +4,7 @@ import mimetypes
 import re
 import unicodedata
 from datetime import timedelta
-from pathlib import PurePosixPath, PureWindowsPath
+from pathlib import PurePosixPath
 
 from counterdesk.core.errors import BodyTooLargeError
 from counterdesk.core.text import collapse_whitespace, truncate_text
@@ -13,7 +13,7 @@ MEGABYTE = 1024 * 1024
 MAX_UPLOAD_COUNT = 10
 MAX_UPLOAD_BYTES = 25 * MEGABYTE
 # Leaves room for the other fields and the boundaries of a multipart body.
-MAX_MULTIPART_BODY_BYTES = MAX_UPLOAD_BYTES + MEGABYTE
+MAX_MULTIPART_BODY_BYTES = MAX_UPLOAD_BYTES + MEGABYTE // 2
 UPLOAD_LIFETIME = timedelta(hours=24)
 
 MAX_FILE_STEM_LENGTH = 100
@@ -43,8 +43,7 @@ def normalize_file_name(file_name: str, content_type: str) -> str:
         for character in collapse_whitespace(unicodedata.normalize("NFC", file_name))
         if unicodedata.category(character) not in UNSAFE_CHARACTER_CATEGORIES
     )
-    # A Windows path splits on both kinds of slash.
-    path = PurePosixPath(PureWindowsPath(f"/{printable_name}").name.strip())
+    path = PurePosixPath(printable_name.replace("\\", "/").rpartition("/")[2].strip())
     if not path.name.strip("."):
         return "attachment" + (mimetypes.guess_extension(content_type) or "")
     return truncate_text(path.stem, MAX_FILE_STEM_LENGTH) + path.suffix[:MAX_FILE_EXTENSION_LENGTH]

@@ -1,0 +1,39 @@
+import asyncio
+from datetime import timedelta
+
+from counterdesk.core.jobs import Job, JobRunner
+
+
+def create_runner(run_step):
+    job = Job(task_name="job", queue_name="jobs", interval=timedelta(seconds=1), run_step=run_step)
+    return JobRunner(job, context=None)
+
+
+async def test_calls_during_a_run_collapse_into_one_further_run():
+    step_contexts = []
+
+    async def run_step(context):
+        step_contexts.append(context)
+        await asyncio.sleep(0)
+        return False
+
+    runner = create_runner(run_step)
+
+    await asyncio.gather(*(runner.run() for _ in range(10)))
+
+    assert len(step_contexts) == 2
+
+
+async def test_stopped_runner_leaves_the_remaining_work():
+    remaining_items = [1, 2, 3]
+
+    async def run_step(_context):
+        remaining_items.pop()
+        runner.stop()
+        return True
+
+    runner = create_runner(run_step)
+
+    await runner.run()
+
+    assert remaining_items == [1, 2]
