@@ -71,7 +71,7 @@ test('a tap while signed out opens the ticket after Sign-in', async ({
 test('the app says why before it asks for permission', async ({ app, agent, page }) => {
   await app.setNotificationPermission('undetermined');
   await app.launchSignedIn(agent);
-  const prompt = page.getByRole('dialog', { name: 'Know when a store needs help' });
+  const prompt = page.getByRole('dialog', { name: 'Never miss a request' });
 
   await prompt.getByRole('button', { name: 'Turn on' }).click();
 

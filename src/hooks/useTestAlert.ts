@@ -4,23 +4,22 @@ import { type AlertOutcome, useSendTestAlertMutation } from '@/api';
 import { registerDevice } from '@/services/notifications/notificationThunks';
 import { useAppDispatch } from '@/store/hooks';
 
+import { usePendingTask } from './usePendingTask';
+
 export type TestAlertOutcome = AlertOutcome | 'request_failed';
 
 export function useTestAlert() {
   const dispatch = useAppDispatch();
   const [requestTestAlert] = useSendTestAlertMutation();
-  const [isSending, setIsSending] = useState(false);
   const [outcome, setOutcome] = useState<TestAlertOutcome | null>(null);
 
-  async function sendTestAlert(): Promise<void> {
-    setIsSending(true);
+  const [isSending, sendTestAlert] = usePendingTask(async () => {
     setOutcome(null);
     // The server drops a token that the platform has refused.
     await dispatch(registerDevice());
     const { data } = await requestTestAlert();
     setOutcome(data?.outcome ?? 'request_failed');
-    setIsSending(false);
-  }
+  });
 
   return { isSending, outcome, sendTestAlert };
 }

@@ -27,7 +27,7 @@ export function SettingsScreen(): ReactElement | null {
     <Screen>
       <ScreenHeader title="Settings" />
       {!isOnline && (
-        <OfflineBanner title="Offline — reconnect to change notifications" style={styles.banner} />
+        <OfflineBanner title="Offline — reconnect to change alerts" style={styles.banner} />
       )}
       <ScrollView contentContainerStyle={styles.content}>
         <ProfileCard user={user} />

@@ -14,7 +14,7 @@ export function NotificationPrompt(): ReactElement {
     <ConfirmSheet
       isVisible={shouldShowPrompt && isFocused}
       icon={BellRing}
-      title="Know when a store needs help"
+      title="Never miss a request"
       message="Get an alert for new tickets, replies and assignments, even when Counterdesk is closed. You can set quiet hours in Settings."
       confirmLabel="Turn on"
       cancelLabel="Not now"

@@ -48,21 +48,23 @@ export function QuietHoursSection({
               >
                 From
               </AppText>
-              <TimeButton
-                label="Quiet hours start"
-                time={quietStart}
-                isDisabled={isDisabled}
-                onChange={(time) => onChange({ quietStart: time })}
-              />
-              <AppText variant="snippet" color="textMuted">
-                to
-              </AppText>
-              <TimeButton
-                label="Quiet hours end"
-                time={quietEnd}
-                isDisabled={isDisabled}
-                onChange={(time) => onChange({ quietEnd: time })}
-              />
+              <View style={styles.times}>
+                <TimeButton
+                  label="Quiet hours start"
+                  time={quietStart}
+                  isDisabled={isDisabled}
+                  onChange={(time) => onChange({ quietStart: time })}
+                />
+                <AppText variant="snippet" color="textMuted">
+                  to
+                </AppText>
+                <TimeButton
+                  label="Quiet hours end"
+                  time={quietEnd}
+                  isDisabled={isDisabled}
+                  onChange={(time) => onChange({ quietEnd: time })}
+                />
+              </View>
             </View>
           </View>
         ) : null}

@@ -29,8 +29,8 @@ function getOutcomeBanner(outcome: TestAlertOutcome, isPermitted: boolean) {
     } as const;
   }
   if (!isPermitted) {
-    const description = 'Allow notifications for Counterdesk, then try again.';
-    return { icon: CircleAlert, title: "Sent, but this phone won't show it", description };
+    const description = 'Allow notifications, then try again.';
+    return { icon: CircleAlert, title: 'Sent, but blocked here', description };
   }
   const description = 'It should appear within a few seconds.';
   return { icon: CircleCheck, tone: 'success', title: 'Test alert sent', description } as const;

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { type Palette, RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { type Palette, RADIUS, SIZES } from '@/constants/theme';
 
 export const getStyles = (palette: Palette) =>
   StyleSheet.create({
     target: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
     pill: {
-      paddingHorizontal: SPACING.sm,
+      paddingHorizontal: 7,
       paddingVertical: 7,
       borderRadius: RADIUS.tile,
       backgroundColor: palette.surfaceMuted,

@@ -36,8 +36,9 @@ async function createAndroidChannels(): Promise<void> {
 }
 
 function toPermission(response: ExpoNotifications.NotificationPermissionsStatus) {
-  if (response.granted) return 'granted';
-  return response.canAskAgain ? 'undetermined' : 'denied';
+  if (response.status === 'granted') return 'granted';
+  // Android reports 'denied' before the first request too, and `granted` for a muted app.
+  return response.canAskAgain && !response.granted ? 'undetermined' : 'denied';
 }
 
 function toDeviceToken({ type, data }: ExpoNotifications.DevicePushToken): DeviceToken {

@@ -27,6 +27,16 @@ it('stays online when only one request fails', async () => {
   expect(selectIsOnline(store.getState())).toBe(true);
 });
 
+it('repeats a lost query although the server stayed reachable', async () => {
+  const store = createTestStore();
+  fakeServer.dropNextResponse('GET /tickets');
+  await store.dispatch(listTickets());
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(fakeServer.getRequests('GET /tickets')).toHaveLength(2);
+});
+
 it('recovers and refetches with no action from the user', async () => {
   const store = createTestStore();
   fakeServer.setReachable(false);

@@ -1,7 +1,7 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
 
-import { api, isRetryableError } from '@/api';
+import { api, isNetworkError, isRetryableError } from '@/api';
 import { resyncRequested } from '@/store/actions';
 import {
   onlineStatusChanged,
@@ -14,6 +14,7 @@ import type { AppStartListening, RootState } from '@/store/types';
 export const HEALTH_PATH = '/health/live';
 const PROBE_TIMEOUT_MS = 5000;
 const PROBE_INTERVAL_MS = 3000;
+const LOST_REQUEST_DELAY_MS = 5000;
 
 /** Probes the server now and, while it is unreachable, until it answers. */
 export const probeRequested = createAction('connection/probeRequested');
@@ -53,6 +54,16 @@ export function addConnectivityListeners(startAppListening: AppStartListening): 
       selectIsActive(state) && !selectIsActive(previousState),
     effect: (_action, { dispatch }) => {
       dispatch(resyncRequested());
+    },
+  });
+
+  // A weak signal can lose a request while the probe gets through, and then nothing reconnects.
+  startAppListening({
+    predicate: (action) => isNetworkError(action.payload),
+    effect: async (_action, { cancelActiveListeners, condition, dispatch, getState }) => {
+      cancelActiveListeners();
+      const hasResynced = await condition(resyncRequested.match, LOST_REQUEST_DELAY_MS);
+      if (!hasResynced && selectIsActive(getState())) dispatch(resyncRequested());
     },
   });
 
