@@ -4,7 +4,6 @@ import type { LocalDraft, SendOptions } from '@/store/draftMerging';
 import { formatFileSize, MEGABYTE } from '@/utils/files';
 
 export const MAX_MESSAGE_LENGTH = 10_000;
-export const MIN_IMPROVE_LENGTH = 10;
 export const MAX_ATTACHMENT_COUNT = 10;
 export const MAX_ATTACHMENT_BYTES = 25 * MEGABYTE;
 export const DEFAULT_REPLY_STATUS: TicketStatus = 'pending';

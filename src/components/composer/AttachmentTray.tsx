@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { useStyles } from '@/hooks/useTheme';
+import type { OutgoingAttachment } from '@/services/adapters/files';
+import { useAppDispatch } from '@/store/hooks';
+import { attachmentRemoved } from '@/store/slices/draftsSlice';
+
+import { getStyles } from './AttachmentTray.styles';
+import { AttachmentTrayItem } from './AttachmentTrayItem';
+
+interface AttachmentTrayProps {
+  ticketId: string;
+  attachments: OutgoingAttachment[];
+}
+
+export function AttachmentTray({
+  ticketId,
+  attachments,
+}: AttachmentTrayProps): ReactElement | null {
+  const styles = useStyles(getStyles);
+  const dispatch = useAppDispatch();
+  if (attachments.length === 0) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.tray}
+      contentContainerStyle={styles.content}
+    >
+      {attachments.map((attachment) => (
+        <AttachmentTrayItem
+          key={attachment.id}
+          attachment={attachment}
+          onRemove={() => dispatch(attachmentRemoved({ ticketId, attachmentId: attachment.id }))}
+        />
+      ))}
+    </ScrollView>
+  );
+}

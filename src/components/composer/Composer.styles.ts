@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+
+import { type Palette, SPACING } from '@/constants/theme';
+
+export const getStyles = (palette: Palette) =>
+  StyleSheet.create({
+    composer: {
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.md,
+      paddingVertical: SPACING.sm,
+      borderTopWidth: 1,
+      borderTopColor: palette.border,
+      backgroundColor: palette.surface,
+    },
+    noteComposer: { borderTopColor: palette.noteBorder },
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: SPACING.sm,
+    },
+    sendButton: { marginLeft: 'auto' },
+  });

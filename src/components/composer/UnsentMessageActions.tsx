@@ -1,0 +1,72 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { DeliveryLabel } from '@/components/thread/DeliveryLabel';
+import { AppText, Button, Icon } from '@/components/ui';
+import { useStyles } from '@/hooks/useTheme';
+import { moveToComposer } from '@/services/sending/editUnsentMessage';
+import { retryUnsentMessage, sendHeldMessage } from '@/services/sending/submitMessage';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectIsOnline } from '@/store/slices/connectionSlice';
+import type { UnsentMessage } from '@/store/slices/unsentMessagesSlice';
+
+import { TextButton } from './TextButton';
+import { getStyles } from './UnsentMessageActions.styles';
+
+/** The state of an unsent message and what the user can do about it. Goes under its bubble. */
+export function UnsentMessageActions({ message }: { message: UnsentMessage }): ReactElement {
+  const styles = useStyles(getStyles);
+  const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectIsOnline);
+  const { clientMessageId, state, errorMessage } = message;
+  const editMessage = () => dispatch(moveToComposer(clientMessageId));
+
+  if (state === 'sending') return <DeliveryLabel state="sending" />;
+
+  if (state === 'failed') {
+    return (
+      <View style={styles.failure}>
+        <TextButton label="Edit" onPress={editMessage} />
+        <DeliveryLabel
+          state="failed"
+          reason={errorMessage}
+          onRetry={() => void dispatch(retryUnsentMessage(clientMessageId))}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View role="alert" style={styles.heldCard}>
+      <View style={styles.heldSummary}>
+        <Icon icon={CirclePause} color="warning" />
+        <View style={styles.heldTexts}>
+          <AppText variant="snippet" weight="600" color="warning">
+            Not sent yet
+          </AppText>
+          <AppText variant="meta" color="warning">
+            {errorMessage}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.heldButtons}>
+        <Button
+          label="Edit"
+          variant="secondary"
+          size="compact"
+          style={styles.editButton}
+          onPress={editMessage}
+        />
+        <Button
+          label="Send anyway"
+          variant="warning"
+          size="compact"
+          disabled={!isOnline}
+          style={styles.sendButton}
+          onPress={() => void dispatch(sendHeldMessage(clientMessageId))}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useState } from 'react';
+
+import type { SavedReply } from '@/api';
+import { AppText, Sheet } from '@/components/ui';
+
+interface SavedReplyViewerProps {
+  reply: SavedReply;
+  /** Called once the sheet has left the screen. */
+  onClosed: () => void;
+}
+
+/** A sheet for a reply that the user cannot edit. It opens on mounting. */
+export function SavedReplyViewer({ reply, onClosed }: SavedReplyViewerProps): ReactElement {
+  const [isVisible, setIsVisible] = useState(true);
+  return (
+    <Sheet
+      isVisible={isVisible}
+      icon={Users}
+      title={reply.title}
+      subtitle="Only team leads can change team replies."
+      onClose={() => setIsVisible(false)}
+      onHidden={onClosed}
+    >
+      <AppText variant="input" selectable>
+        {reply.body}
+      </AppText>
+    </Sheet>
+  );
+}
