@@ -24,8 +24,8 @@ from counterdesk.tickets.similarity.terms import TOPIC_PREFIX
 # Chosen for precision on benchmarks/related_tickets/tuning_set.json.
 MIN_SIMILARITY = 0.34
 MIN_SHARED_TERM_COUNT = 2
-# Only the newest tickets that have one of the viewed ticket's heaviest terms are scored.
 KEY_TERM_COUNT = 6
+# Only this many of the newest tickets that have a key term are scored.
 MAX_CANDIDATE_COUNT = 1_000
 
 
@@ -40,7 +40,7 @@ async def find_similar_tickets(
             condition,
             Ticket.id != source.ticket_id,
             TicketTerms.is_service_request == source.is_service_request,
-            TicketTerms.terms.overlap(source.terms[:KEY_TERM_COUNT]),
+            TicketTerms.terms.overlap(get_key_terms(source)),
         )
         .order_by(Ticket.last_message_at.desc())
         .limit(MAX_CANDIDATE_COUNT)
@@ -66,6 +66,12 @@ async def find_similar_tickets(
         .limit(limit)
     )
     return list(await session.scalars(statement))
+
+
+def get_key_terms(source: TicketTerms) -> list[str]:
+    """Return the terms of which a similar ticket must have one: the main topic, if there is one."""
+    topics = [term for term in source.terms if term.startswith(TOPIC_PREFIX)]
+    return topics[:1] or source.terms[:KEY_TERM_COUNT]
 
 
 def unnest_weights(
