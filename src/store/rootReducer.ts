@@ -8,6 +8,7 @@ import { isCacheWipe, persistCache, persistSlice, resetSliceOn } from './persist
 import { connectionSlice } from './slices/connectionSlice';
 import { draftsSlice } from './slices/draftsSlice';
 import { filterSlice } from './slices/filterSlice';
+import { groupReplyDraftsSlice } from './slices/groupReplyDraftsSlice';
 import { inboxSlice } from './slices/inboxSlice';
 import { notificationsSlice } from './slices/notificationsSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
@@ -25,6 +26,7 @@ const composerSlice = {
   name: 'composer',
   reducer: combineReducers({
     drafts: draftsSlice.reducer,
+    groupReplyDrafts: groupReplyDraftsSlice.reducer,
     unsentMessages: unsentMessagesSlice.reducer,
   }),
 };

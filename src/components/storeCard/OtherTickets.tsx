@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { type Ticket, useListTicketsQuery } from '@/api';
+import { SheetPlaceholder } from '@/components/ticket/SheetPlaceholder';
+import { AppText, Button, SectionLabel, SettingsGroup } from '@/components/ui';
+import { STATUSES } from '@/constants/tickets';
+import { useStyles } from '@/hooks/useTheme';
+
+import { OtherTicketRow } from './OtherTicketRow';
+import { getStyles } from './StoreCard.styles';
+
+const COLLAPSED_ROW_COUNT = 4;
+
+/** The store's most recently active tickets, in any status. */
+export function OtherTickets({ ticket }: { ticket: Ticket }): ReactElement {
+  const styles = useStyles(getStyles);
+  const query = useListTicketsQuery({ storeId: [ticket.storeId], status: STATUSES });
+  const [isExpanded, setIsExpanded] = useState(false);
+  const tickets = query.currentData?.items.filter(({ id }) => id !== ticket.id);
+  const visibleTickets = (isExpanded ? tickets : tickets?.slice(0, COLLAPSED_ROW_COUNT)) ?? [];
+  const hiddenCount = (tickets?.length ?? 0) - visibleTickets.length;
+
+  return (
+    <View style={styles.section}>
+      <SectionLabel>Other recent tickets</SectionLabel>
+      {!tickets && <SheetPlaceholder contentName="other tickets" query={query} />}
+      {tickets?.length === 0 && (
+        <AppText variant="snippet" color="textMuted">
+          This is the only ticket from this store.
+        </AppText>
+      )}
+      {visibleTickets.length > 0 && (
+        <SettingsGroup>
+          {visibleTickets.map((otherTicket) => (
+            <OtherTicketRow key={otherTicket.id} ticket={otherTicket} />
+          ))}
+          {hiddenCount > 0 && (
+            <Button
+              label={`Show ${hiddenCount} more`}
+              variant="text"
+              size="compact"
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
+        </SettingsGroup>
+      )}
+    </View>
+  );
+}

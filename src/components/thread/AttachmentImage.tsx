@@ -1,0 +1,50 @@
+import { Image, type ImageProps, type ImageSource } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText, Icon } from '@/components/ui';
+import { useAttachmentImage } from '@/hooks/useAttachmentImage';
+import { useStyles, useTheme } from '@/hooks/useTheme';
+
+import { getStyles } from './AttachmentImage.styles';
+import type { ThreadAttachment } from './threadAttachment';
+
+interface AttachmentImageProps extends Pick<ImageProps, 'contentFit' | 'allowDownscaling'> {
+  image: ThreadAttachment;
+}
+
+/** Fills its parent with the image, a spinner, or a notice that the image cannot be shown. */
+export function AttachmentImage({ image, ...imageProps }: AttachmentImageProps): ReactElement {
+  const styles = useStyles(getStyles);
+  const { palette } = useTheme();
+  const { source, hasError } = useAttachmentImage(image);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [failedSource, setFailedSource] = useState<ImageSource>();
+
+  if (hasError || (source && source === failedSource)) {
+    return (
+      <View style={styles.container}>
+        <Icon icon={ImageOff} size={24} />
+        <AppText variant="caption" color="textMuted" style={styles.notice}>
+          {"Couldn't show this image"}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.container}>
+      {!isLoaded && <ActivityIndicator aria-hidden color={palette.textMuted} />}
+      {source && (
+        <Image
+          source={source}
+          accessibilityLabel={image.fileName}
+          style={StyleSheet.absoluteFill}
+          onLoad={() => setIsLoaded(true)}
+          onError={() => setFailedSource(source)}
+          {...imageProps}
+        />
+      )}
+    </View>
+  );
+}

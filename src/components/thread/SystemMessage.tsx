@@ -1,0 +1,36 @@
+import History from 'lucide-react-native/icons/history';
+import Link from 'lucide-react-native/icons/link-2';
+import type { ReactElement } from 'react';
+
+import type { Message } from '@/api';
+import { Touchable } from '@/components/ui';
+import { useAuthorName } from '@/hooks/useAuthorName';
+import { useOpenTicket } from '@/hooks/useOpenTicket';
+import { formatClockTime } from '@/utils/time';
+
+import { LABEL_HIT_SLOP } from './DeliveryLabel.styles';
+import { IconLabel } from './IconLabel';
+import { ThreadDivider } from './ThreadDivider';
+
+export function SystemMessage({ message }: { message: Message }): ReactElement {
+  const openTicket = useOpenTicket();
+  const actorName = useAuthorName(message);
+  const { body, authorName, createdAt, linkedTicketId } = message;
+  // "Assigned to X" already names the actor when X took the ticket.
+  const isActorNamed = authorName !== null && body.endsWith(authorName);
+  const label = [body, !isActorNamed && actorName, formatClockTime(createdAt)]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <ThreadDivider>
+      {linkedTicketId ? (
+        <Touchable role="link" hitSlop={LABEL_HIT_SLOP} onPress={() => openTicket(linkedTicketId)}>
+          <IconLabel icon={Link} label={label} color="accentText" weight="600" />
+        </Touchable>
+      ) : (
+        <IconLabel icon={History} label={label} />
+      )}
+    </ThreadDivider>
+  );
+}

@@ -1,0 +1,42 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactElement } from 'react';
+
+import type { Ticket } from '@/api';
+import { AppText, Icon, Touchable } from '@/components/ui';
+import { useStyles } from '@/hooks/useTheme';
+
+import { getStyles, MAX_HEADER_FONT_SCALE, STORE_LINE_HIT_SLOP } from './TicketHeader.styles';
+
+interface StoreLineProps {
+  ticket: Ticket;
+  onPress: () => void;
+}
+
+export function StoreLine({ ticket, onPress }: StoreLineProps): ReactElement {
+  const styles = useStyles(getStyles);
+  const requester = `${ticket.requesterName}, ${ticket.requesterKind}`;
+  return (
+    <Touchable
+      aria-label={`Store details: ${ticket.storeName}, ${requester}`}
+      hitSlop={STORE_LINE_HIT_SLOP}
+      style={styles.storeLine}
+      onPress={onPress}
+    >
+      <Icon icon={Store} size={14} />
+      <AppText
+        variant="meta"
+        color="textMuted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.shrinkable}
+      >
+        <AppText variant="meta" weight="600" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          {ticket.storeName}
+        </AppText>
+        {` · ${requester}`}
+      </AppText>
+      <Icon icon={ChevronRight} size={14} />
+    </Touchable>
+  );
+}

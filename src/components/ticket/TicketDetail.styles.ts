@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { type Palette, SPACING } from '@/constants/theme';
+
+export const getStyles = (palette: Palette) =>
+  StyleSheet.create({
+    container: { flex: 1, backgroundColor: palette.surface },
+    body: {
+      flex: 1,
+      overflow: 'hidden',
+      borderTopWidth: 1,
+      borderTopColor: palette.border,
+      backgroundColor: palette.background,
+    },
+    offlineBanner: { paddingHorizontal: SPACING.md, borderRadius: 0 },
+  });

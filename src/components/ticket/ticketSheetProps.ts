@@ -1,0 +1,7 @@
+import type { Ticket } from '@/api';
+
+export interface TicketSheetProps {
+  ticket: Ticket;
+  isVisible: boolean;
+  onClose: () => void;
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+
+import type { Message } from '@/api';
+import { isIncomingMessage } from '@/services/thread/threadRows';
+import { useAppSelector } from '@/store/hooks';
+import { selectCurrentUser } from '@/store/slices/sessionSlice';
+
+import { useIsOnScreen } from './useIsOnScreen';
+import { useMarkRead } from './useMarkRead';
+
+/**
+ * Tracks the newest of `messages` that the user was shown, and marks the ticket read up to it.
+ * A message counts only once the end of the thread is in view, with the app in the foreground.
+ */
+export function useSeenMessage(messages: Message[]) {
+  const userId = useAppSelector(selectCurrentUser)?.id;
+  const isOnScreen = useIsOnScreen();
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const [seenMessage, setSeenMessage] = useState<Message>();
+
+  const newestMessage = messages.at(-1);
+  if (isAtEnd && isOnScreen && newestMessage && newestMessage.id !== seenMessage?.id) {
+    setSeenMessage(newestMessage);
+  }
+  useMarkRead(seenMessage);
+
+  const unseenCount = messages.filter(
+    (message) =>
+      seenMessage &&
+      message.sequenceNumber > seenMessage.sequenceNumber &&
+      isIncomingMessage(message, userId),
+  ).length;
+
+  return { seenMessage, unseenCount, setIsAtEnd };
+}
