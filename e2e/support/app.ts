@@ -23,13 +23,25 @@ export class AppDriver {
     // Without its socket, Metro cannot reload the page when a file changes during a test.
     await page.routeWebSocket(`${APP_URL.replace('http', 'ws')}/**`, () => {});
     await page.route(BLANK_PAGE_URL, (route) => route.fulfill({ contentType: 'text/html' }));
+    // Chromium takes a page that a route served, as in `restart`, for a public site.
+    await page.context().grantPermissions(['local-network-access'], { origin: APP_URL });
     const app = new AppDriver(page);
     await app.storeValue(API_URL_KEY, API_URL);
     return app;
   }
 
   async launch(): Promise<void> {
-    await this.page.goto(APP_URL, { timeout: LAUNCH_TIMEOUT_MS });
+    const options = { timeout: LAUNCH_TIMEOUT_MS };
+    const [bundleResponse] = await Promise.all([
+      this.page.waitForResponse(
+        (response) => response.request().resourceType() === 'script',
+        options,
+      ),
+      this.page.goto(APP_URL, options),
+    ]);
+    if (!bundleResponse.ok()) {
+      throw new Error(`The bundle request returned ${bundleResponse.status()}; see Metro's log`);
+    }
   }
 
   /** Skips the hosted login, and waits until the Inbox is live. */
