@@ -10,9 +10,9 @@ import pytest
 import schemathesis
 from schemathesis import GenerationMode
 
+from tests.support.asgi_server import serve_asgi
 from tests.support.operations import OPENAPI_DOCUMENT, ROUTES_BY_OPERATION_ID, EchoAiProvider
 from tests.support.seeded_store import seed_store
-from tests.support.server import serve_app
 
 EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLES", "20"))
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}")
@@ -75,5 +75,5 @@ async def test_operation_conforms_to_its_schema(app, factory, create_staff_clien
     seeded_store = await seed_store(factory, create_staff_client, "marker")
     operation = schema.find_operation_by_id(operation_id)
 
-    async with serve_app(app) as base_url:
-        await asyncio.to_thread(fuzz_operation, operation, base_url, seeded_store)
+    async with serve_asgi(app) as address:
+        await asyncio.to_thread(fuzz_operation, operation, f"http://{address}", seeded_store)

@@ -1,14 +1,13 @@
 """Every operation, called by a lead of one store about the data of another."""
 
 import dataclasses
-import json
 import uuid
 
 import pytest
 from sqlalchemy import select
-from websockets.asyncio.client import connect
 
 from counterdesk.models.base import Base
+from tests.support.asgi_server import serve_asgi
 from tests.support.operations import (
     ROUTES_BY_OPERATION_ID,
     EchoAiProvider,
@@ -16,7 +15,7 @@ from tests.support.operations import (
     call_operation,
 )
 from tests.support.seeded_store import seed_store
-from tests.support.server import serve_app
+from tests.support.sockets import connect_socket, receive_frame, send_frame
 
 # They name a resource by its id or number.
 RESOURCE_OPERATIONS = [
@@ -173,14 +172,9 @@ async def test_own_ticket_cannot_refer_to_a_foreign_id(
     assert foreign.marker not in response.text
 
 
-def open_socket(base_url, caller):
-    subprotocols = ["counterdesk.v1", f"bearer.{caller.access_token}"]
-    return connect(f"{base_url.replace('http', 'ws')}/ws", subprotocols=subprotocols)
-
-
-async def test_socket_carries_no_foreign_event(app, client, factory, own, foreign):
-    async with serve_app(app) as base_url, open_socket(base_url, own) as socket:
-        await socket.recv()
+async def test_socket_carries_no_foreign_event(app, client, own, foreign):
+    async with serve_asgi(app) as address, connect_socket(address, own.access_token) as socket:
+        await receive_frame(socket, "connection.ready")
         for operation_id in ["submitMail", "updateTicket", "sendMessage", "retryMessage"]:
             await call_operation(client, operation_id, caller=foreign, target=foreign)
         assignment = {"assigneeId": foreign.ids["assigneeId"]}
@@ -190,7 +184,7 @@ async def test_socket_carries_no_foreign_event(app, client, factory, own, foreig
         # Events arrive in order, so a foreign one would precede this one.
         await call_operation(client, "updateTicket", caller=own, target=own)
 
-        first_event = json.loads(await socket.recv())
+        first_event = await receive_frame(socket)
 
     assert first_event["ticket"]["id"] == own.ids["ticketId"]
 
@@ -198,20 +192,20 @@ async def test_socket_carries_no_foreign_event(app, client, factory, own, foreig
 async def test_presence_does_not_cross_stores(app, client, own, foreign):
     presence = {"type": "presence", "ticketId": own.ids["ticketId"], "activity": "replying"}
     async with (
-        serve_app(app) as base_url,
-        open_socket(base_url, own) as own_socket,
-        open_socket(base_url, foreign) as foreign_socket,
+        serve_asgi(app) as address,
+        connect_socket(address, own.access_token) as own_socket,
+        connect_socket(address, foreign.access_token) as foreign_socket,
     ):
         sockets = (own_socket, foreign_socket)
         for socket in sockets:
-            await socket.recv()
+            await receive_frame(socket, "connection.ready")
         for socket in sockets:
-            await socket.send(json.dumps(presence))
-            await socket.send(json.dumps({"type": "ping"}))
-            assert json.loads(await socket.recv())["type"] == "pong"
+            await send_frame(socket, **presence)
+            await send_frame(socket, type="ping")
+            assert (await receive_frame(socket))["type"] == "pong"
         for caller in (own, foreign):
             await call_operation(client, "updateTicket", caller=caller, target=caller)
 
-        event_types = [json.loads(await socket.recv())["type"] for socket in sockets]
+        event_types = [(await receive_frame(socket))["type"] for socket in sockets]
 
     assert "presence.changed" not in event_types

@@ -6,6 +6,7 @@ from typer.testing import CliRunner
 
 from counterdesk.cli.main import app as cli_app
 from counterdesk.core.settings import Settings
+from tests.support.receivers import SmtpReceiver, run_smtp_receiver
 
 
 class Cli:
@@ -45,3 +46,10 @@ def cli(app, settings, monkeypatch):
     for name, value in environment.items():
         monkeypatch.setenv(name, str(value))
     return Cli()
+
+
+@pytest.fixture
+def smtp_receiver(cli, monkeypatch):
+    with run_smtp_receiver(SmtpReceiver()) as receiver:
+        monkeypatch.setenv("SMTP_URL", f"smtp://127.0.0.1:{receiver.port}")
+        yield receiver

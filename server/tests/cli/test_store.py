@@ -4,18 +4,14 @@ import pytest
 from standardwebhooks import Webhook
 
 from counterdesk.models.store import Store
+from tests.support.intake import build_request
 
-INTAKE_BODY = {
-    "requester": {"name": "Test Owner", "contact": "owner@example.com", "kind": "owner"},
-    "subject": "Printer offline",
-    "body": "It shows a red light.",
-}
 WEBHOOK_OPTION = "--webhook-url https://example.com/hook"
 
 
 async def post_intake(client, intake_key):
     headers = {"Authorization": f"Bearer {intake_key}"}
-    return await client.post("/intake", json=INTAKE_BODY, headers=headers)
+    return await client.post("/intake", json=build_request(), headers=headers)
 
 
 async def test_printed_intake_key_opens_a_ticket(cli, client):
