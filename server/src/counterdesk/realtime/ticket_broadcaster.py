@@ -66,6 +66,8 @@ class TicketBroadcaster:
                 subscriber.enqueue_frame(frame)
             if isinstance(event, TicketEvent) and event.previous_store_id is not None:
                 self._broadcast_removal(ticket, event.previous_store_id)
+            # Lets every socket write this frame before any writes the next one.
+            await asyncio.sleep(0)
 
     def _broadcast_removal(self, ticket: TicketResponse, previous_store_id: UUID) -> None:
         frame = TicketRemovedFrame(ticket_id=ticket.id).model_dump_json()
