@@ -23,7 +23,7 @@ from counterdesk.related_tickets.shown_messages import (
 from counterdesk.tickets.batch_queries import load_tickets_by_id
 
 UNRESOLVED_WINDOW = timedelta(days=1)
-MAX_UNRESOLVED_COUNT = 50
+MAX_UNRESOLVED_COUNT = 200
 MAX_RESOLVED_COUNT = 3
 
 
