@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { createView } from '@/services/inbox/savedViews';
@@ -30,10 +31,12 @@ export function useFilterForm(): FilterForm {
   const dispatch = useAppDispatch();
   const activeFilter = useAppSelector(selectFilter);
   const [step, setStep] = useState<FilterFormStep>('closed');
+  const isFocused = useIsFocused();
   const [draft, setDraft] = useState(activeFilter);
 
   return {
-    step,
+    // Closing the name sheet returns to the filter sheet, which must not cover another screen.
+    step: isFocused ? step : 'closed',
     draft,
     setStep,
     setDraft,

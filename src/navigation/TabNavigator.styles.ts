@@ -8,7 +8,8 @@ export const getStyles = (palette: Palette) =>
   StyleSheet.create({
     tabBar: { paddingTop: 2, elevation: 0 },
     badge: {
-      end: -8,
+      top: -3,
+      end: -12,
       fontSize: TYPOGRAPHY.tab.fontSize,
       fontWeight: '700',
       color: palette.onDanger,

@@ -25,7 +25,7 @@ export function InboxScreen(): ReactElement {
     <Screen>
       <InboxHeader inbox={inbox} />
       <InboxSearchBar filterCount={criteria.length} onOpenFilter={filterForm.open} />
-      <InboxSegments counts={inbox.counts} />
+      <InboxSegments inbox={inbox} />
       <ActiveFilterChips criteria={criteria} />
       <SearchHint />
       <InboxContent inbox={inbox} isFiltered={criteria.length > 0} />

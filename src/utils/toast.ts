@@ -24,9 +24,10 @@ interface ActiveToast extends ToastContent {
 }
 
 let activeToast: ActiveToast | null = null;
+let hostCount = 0;
 
 /** Shows the active toast in the topmost host, which changes when a sheet opens or closes. */
-export function syncToastHost(): void {
+function syncToastHost(): void {
   const toast = activeToast;
   if (!toast) {
     Toast.hide();
@@ -55,6 +56,20 @@ function replaceToast(toast: ActiveToast | null): void {
   if (toast) {
     AccessibilityInfo.announceForAccessibility(toast.message);
   }
+}
+
+/** Returns the function that unregisters the host. A toast expires with the last host. */
+export function registerToastHost(): () => void {
+  hostCount += 1;
+  syncToastHost();
+  return () => {
+    hostCount -= 1;
+    if (hostCount === 0) {
+      replaceToast(null);
+    } else {
+      syncToastHost();
+    }
+  };
 }
 
 export function showToast(

@@ -1,7 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '@/api';
 import { EmptyState, ErrorState, StateScrollView } from '@/components/ui';
 import type { Inbox } from '@/hooks/useInbox';
 import { usePendingTask } from '@/hooks/usePendingTask';
@@ -50,11 +49,7 @@ export function InboxContent({ inbox, isFiltered }: InboxContentProps): ReactEle
   if (error && !isRefreshing) {
     return (
       <StateScrollView>
-        <ErrorState
-          title="Couldn't load tickets"
-          description={getErrorMessage(error, "The server didn't answer properly.")}
-          onRetry={refresh}
-        />
+        <ErrorState title="Couldn't load tickets" onRetry={refresh} />
       </StateScrollView>
     );
   }

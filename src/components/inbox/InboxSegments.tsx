@@ -5,26 +5,31 @@ import type { Inbox } from '@/hooks/useInbox';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { filterChanged, selectFilter } from '@/store/slices/filterSlice';
 
-const SEGMENTS = [
-  { assignee: 'anyone', label: 'All open', countKey: 'allOpen' },
-  { assignee: 'me', label: 'Mine', countKey: 'mine' },
-  { assignee: 'unassigned', label: 'Unassigned', countKey: 'unassigned' },
-] as const;
-
-export function InboxSegments({ counts }: Pick<Inbox, 'counts'>): ReactElement {
+export function InboxSegments({ inbox }: { inbox: Inbox }): ReactElement {
   const dispatch = useAppDispatch();
   const filter = useAppSelector(selectFilter);
+  const { counts, request } = inbox;
+  // A search or a status filter can also list finished tickets.
+  const segments = [
+    {
+      assignee: 'anyone',
+      label: request.query || request.status ? 'All' : 'All open',
+      count: counts?.allOpen,
+    },
+    { assignee: 'me', label: 'Mine', count: counts?.mine },
+    { assignee: 'unassigned', label: 'Unassigned', count: counts?.unassigned },
+  ];
 
   return (
     <ChipRow role="radiogroup" aria-label="Show tickets">
-      {SEGMENTS.map(({ assignee, label, countKey }) => (
+      {segments.map(({ assignee, label, count }) => (
         <Chip
           key={assignee}
           role="radio"
           aria-checked={filter.assignee === assignee}
           variant={filter.assignee === assignee ? 'solid' : 'outline'}
           label={label}
-          count={counts?.[countKey] || undefined}
+          count={count || undefined}
           onPress={() => dispatch(filterChanged({ ...filter, assignee }))}
         />
       ))}

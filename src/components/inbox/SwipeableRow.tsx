@@ -59,7 +59,11 @@ export function SwipeableRow({
         scheduleOnRN(onAction, action);
       }
       offset.set(
-        withTiming(0, { duration: RETURN_DURATION_MS }, () => scheduleOnRN(onSwipingChange, false)),
+        withTiming(0, { duration: RETURN_DURATION_MS }, (isFinished) => {
+          if (isFinished) {
+            scheduleOnRN(onSwipingChange, false);
+          }
+        }),
       );
     });
 

@@ -66,7 +66,11 @@ export function TicketList({
   return (
     <View
       style={styles.container}
-      onTouchStart={() => setIsPressed(true)}
+      onTouchStart={() => {
+        setIsPressed(true);
+        // A row that is evicted during a swipe never reports the end of it.
+        setIsSwiped(false);
+      }}
       onTouchEnd={() => setIsPressed(false)}
       onTouchCancel={() => setIsPressed(false)}
     >
@@ -79,7 +83,7 @@ export function TicketList({
           <TicketRow
             ticketId={ticketId}
             passage={list.passages[ticketId]}
-            isSearchResult={Boolean(request.query)}
+            searchQuery={request.query ?? undefined}
             isInserted={insertedIds.includes(ticketId)}
             onOpen={openTicket}
             onAction={runRowAction}
@@ -107,7 +111,10 @@ export function TicketList({
           icon={ArrowUp}
           label={formatCount(withheldCount, 'new ticket')}
           style={styles.newTicketsButton}
-          onPress={() => listRef.current?.scrollToOffset({ offset: 0, animated: true })}
+          onPress={() => {
+            setIsScrolled(false);
+            listRef.current?.scrollToOffset({ offset: 0, animated: true });
+          }}
         />
       )}
     </View>

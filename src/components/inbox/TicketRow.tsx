@@ -23,7 +23,7 @@ const INSERT_ANIMATION = {
 interface TicketRowProps {
   ticketId: string;
   passage: Passage | undefined;
-  isSearchResult: boolean;
+  searchQuery: string | undefined;
   isInserted: boolean;
   onOpen: (ticketId: string) => void;
   onAction: (action: RowAction, ticket: Ticket) => void;
@@ -33,7 +33,7 @@ interface TicketRowProps {
 export const TicketRow = memo(function TicketRow({
   ticketId,
   passage,
-  isSearchResult,
+  searchQuery,
   isInserted,
   onOpen,
   onAction,
@@ -78,7 +78,7 @@ export const TicketRow = memo(function TicketRow({
             disabled={isSwiping}
             onPress={() => onOpen(ticketId)}
           >
-            <TicketRowContent row={row} isSearchResult={isSearchResult} />
+            <TicketRowContent row={row} searchQuery={searchQuery} />
           </Touchable>
         </Card>
       </SwipeableRow>

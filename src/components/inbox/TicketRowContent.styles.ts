@@ -10,6 +10,6 @@ export const getStyles = (palette: Palette) =>
     footer: { marginTop: 1 },
     flexibleText: { flex: 1, textAlign: 'left' },
     unreadDot: { width: 9, height: 9, borderRadius: RADIUS.pill, backgroundColor: palette.accent },
-    match: { backgroundColor: palette.warningTint },
+    match: { fontWeight: '700', color: palette.warning, backgroundColor: palette.warningTint },
     marker: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   });

@@ -1,25 +1,35 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { AppText, Avatar, PriorityIcon, StatusChip } from '@/components/ui';
+import { AppText, Avatar, Icon, PriorityIcon, StatusChip } from '@/components/ui';
 import { PRIORITY_DISPLAY } from '@/constants/tickets';
 import { useStyles, useTheme } from '@/hooks/useTheme';
-import type { TicketRowModel } from '@/services/inbox/rowText';
-import { formatRelativeTime } from '@/utils/time';
+import { findPassage, getWait, type TicketRowModel } from '@/services/inbox/rowText';
+import { formatElapsedTime } from '@/utils/time';
 
+import { PassageText } from './PassageText';
 import { getStyles } from './TicketRowContent.styles';
-import { TicketRowMarkers } from './TicketRowMarkers';
 import { TicketRowSnippet } from './TicketRowSnippet';
+import { TicketRowTime } from './TicketRowTime';
+
+const LARGE_FONT_SCALE = 1.5;
 
 interface TicketRowContentProps {
   row: TicketRowModel;
-  isSearchResult: boolean;
+  searchQuery: string | undefined;
 }
 
-export function TicketRowContent({ row, isSearchResult }: TicketRowContentProps): ReactElement {
+export function TicketRowContent({ row, searchQuery }: TicketRowContentProps): ReactElement {
   const styles = useStyles(getStyles);
   const { palette } = useTheme();
-  const { ticket, isUnread, now } = row;
+  const { ticket, isUnread, hasDraft, now } = row;
+  const lineCount = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 2 : 1;
+  const wait = getWait(ticket, now);
+  // The wait usually began with the last message, and then one figure stands for both.
+  const isWaitSameAsAge =
+    wait !== null &&
+    formatElapsedTime(wait.since, now) === formatElapsedTime(ticket.lastMessageAt, now);
   const priorityColor = palette[PRIORITY_DISPLAY[ticket.priority].color];
 
   return (
@@ -30,26 +40,44 @@ export function TicketRowContent({ row, isSearchResult }: TicketRowContentProps)
         <AppText
           variant="rowTitle"
           weight={isUnread ? '700' : '600'}
-          numberOfLines={1}
+          numberOfLines={lineCount}
           style={styles.flexibleText}
         >
-          {ticket.subject}
+          {searchQuery ? (
+            <PassageText {...findPassage(ticket.subject, searchQuery)} />
+          ) : (
+            ticket.subject
+          )}
         </AppText>
-        <AppText
-          variant="caption"
-          weight={isUnread ? '700' : '500'}
-          color={isUnread ? 'accentText' : 'textMuted'}
-        >
-          {formatRelativeTime(ticket.lastMessageAt, now)}
-        </AppText>
+        <TicketRowTime
+          time={ticket.lastMessageAt}
+          wait={isWaitSameAsAge ? wait : null}
+          isUnread={isUnread}
+          now={now}
+        />
       </View>
       <View style={styles.line}>
         <TicketRowSnippet row={row} />
-        <TicketRowMarkers row={row} />
+        {hasDraft && (
+          <View style={styles.marker}>
+            <Icon icon={Pencil} color="accentText" size={12} strokeWidth={2.5} />
+            <AppText variant="chip" color="accentText">
+              Draft
+            </AppText>
+          </View>
+        )}
+        {wait && !isWaitSameAsAge && (
+          <TicketRowTime time={wait.since} wait={wait} isUnread={false} now={now} />
+        )}
       </View>
       <View style={[styles.line, styles.footer]}>
-        <AppText variant="meta" color="textMuted" numberOfLines={1} style={styles.flexibleText}>
-          {isSearchResult && `#${ticket.number} · `}
+        <AppText
+          variant="meta"
+          color="textMuted"
+          numberOfLines={lineCount}
+          style={styles.flexibleText}
+        >
+          {searchQuery && `#${ticket.number} · `}
           <AppText variant="meta" weight="600">
             {ticket.storeName}
           </AppText>

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui';
 import { useStyles } from '@/hooks/useTheme';
 import { shortenPassagePrefix, type TicketRowModel } from '@/services/inbox/rowText';
 
+import { PassageText } from './PassageText';
 import { getStyles } from './TicketRowContent.styles';
 
 export function TicketRowSnippet({ row }: { row: TicketRowModel }): ReactElement {
@@ -13,11 +14,7 @@ export function TicketRowSnippet({ row }: { row: TicketRowModel }): ReactElement
   if (passage) {
     return (
       <AppText variant="snippet" color="textMuted" numberOfLines={2} style={styles.flexibleText}>
-        {shortenPassagePrefix(passage.before)}
-        <AppText variant="snippet" weight="700" color="warning" style={styles.match}>
-          {passage.match}
-        </AppText>
-        {passage.after}
+        <PassageText {...passage} before={shortenPassagePrefix(passage.before)} />
       </AppText>
     );
   }

@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Calendar from 'lucide-react-native/icons/calendar';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Store from 'lucide-react-native/icons/store';
 import User from 'lucide-react-native/icons/user';
@@ -9,6 +11,15 @@ import User from 'lucide-react-native/icons/user';
 import type { Tone } from '@/constants/theme';
 import { PRIORITIES, PRIORITY_DISPLAY, STATUS_DISPLAY } from '@/constants/tickets';
 import type { TicketFilter } from '@/services/inbox/ticketFilter';
+
+const STATUS_ICONS = {
+  new: Inbox,
+  open: Inbox,
+  pending: Hourglass,
+  on_hold: CirclePause,
+  resolved: CircleCheck,
+  closed: CircleCheck,
+};
 
 /** Chooses an icon for the most distinctive criterion of `filter`. */
 export function getViewIcon(filter: TicketFilter): { icon: LucideIcon; tone: Tone } {
@@ -29,7 +40,7 @@ export function getViewIcon(filter: TicketFilter): { icon: LucideIcon; tone: Ton
     return { icon: Store, tone: 'indigo' };
   }
   if (firstStatus) {
-    return { icon: CircleDot, tone: STATUS_DISPLAY[firstStatus].tone };
+    return { icon: STATUS_ICONS[firstStatus], tone: STATUS_DISPLAY[firstStatus].tone };
   }
   return { icon: Bookmark, tone: 'accent' };
 }

@@ -24,6 +24,7 @@ export const getStyles = (palette: Palette) =>
     outline: { backgroundColor: palette.surface, borderColor: palette.border },
     tinted: { backgroundColor: palette.accentTint, borderColor: palette.accentTint },
     solid: { backgroundColor: palette.accent, borderColor: palette.accent },
+    checkable: { gap: SPACING.xs, paddingHorizontal: 10 },
     checked: { borderColor: palette.accent },
     label: { flexShrink: 1 },
   });

@@ -47,7 +47,13 @@ export function Chip({
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
       hitSlop={CHIP_HIT_SLOP}
-      style={[styles.chip, styles[variant], isChecked && styles.checked, style]}
+      style={[
+        styles.chip,
+        styles[variant],
+        isChecked !== undefined && styles.checkable,
+        isChecked && styles.checked,
+        style,
+      ]}
       {...touchableProps}
     >
       {isChecked && <Icon icon={Check} color={color} size={15} strokeWidth={2.5} />}

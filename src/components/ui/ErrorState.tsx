@@ -11,7 +11,7 @@ interface ErrorStateProps {
 
 export function ErrorState({
   title,
-  description = 'Something went wrong on our side.',
+  description = "The server didn't answer properly.",
   onRetry,
 }: ErrorStateProps): ReactElement {
   return (

@@ -6,7 +6,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { DURATIONS_MS, SPACING } from '@/constants/theme';
 import { useStyles } from '@/hooks/useTheme';
-import { syncToastHost, type ToastContent } from '@/utils/toast';
+import { registerToastHost, type ToastContent } from '@/utils/toast';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -44,10 +44,7 @@ export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
 
-  useEffect(() => {
-    syncToastHost();
-    return syncToastHost;
-  }, []);
+  useEffect(registerToastHost, []);
 
   return (
     <Toast

@@ -15,13 +15,33 @@ export interface TicketRowModel {
   now: number;
 }
 
+export interface Wait {
+  since: string;
+  isOverdue: boolean;
+}
+
 /** Returns null unless the requester is waiting for a reply. */
-export function getWait(ticket: Ticket, now: number): { since: string; isOverdue: boolean } | null {
+export function getWait(ticket: Ticket, now: number): Wait | null {
   if (ticket.waitingSince === null || isFinished(ticket)) {
     return null;
   }
   const isOverdue = ticket.overdueAt !== null && Date.parse(ticket.overdueAt) <= now;
   return { since: ticket.waitingSince, isOverdue };
+}
+
+/** Splits `text` around the first occurrence of `query`, ignoring case. */
+export function findPassage(text: string, query: string): Passage {
+  const pattern = new RegExp(query.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'i');
+  const result = pattern.exec(text);
+  if (!result) {
+    return { before: text, match: '', after: '' };
+  }
+  const [match] = result;
+  return {
+    before: text.slice(0, result.index),
+    match,
+    after: text.slice(result.index + match.length),
+  };
 }
 
 /** Shortens the text before a match, so that the match is on the first two lines of a row. */

@@ -1,0 +1,85 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { renderWithStore } from '@/testing';
+import { showToast } from '@/utils/toast';
+
+import { Sheet } from './Sheet';
+
+jest.useFakeTimers();
+
+async function finishAnimations() {
+  // The hide animation, the native dismissal and the next sheet each start after a render.
+  for (let step = 0; step < 3; step += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(400));
+  }
+}
+
+function Sheets({ visibleTitle, onHidden }: { visibleTitle?: string; onHidden?: () => void }) {
+  return ['First', 'Second'].map((title) => (
+    <Sheet
+      key={title}
+      title={title}
+      isVisible={title === visibleTitle}
+      onClose={jest.fn()}
+      onHidden={onHidden}
+    />
+  ));
+}
+
+async function renderFirstSheet() {
+  const result = await renderWithStore(<Sheets visibleTitle="First" />);
+  await finishAnimations();
+  return result;
+}
+
+it('presents a sibling only after the previous sheet has left', async () => {
+  const { rerender } = await renderFirstSheet();
+
+  await rerender(<Sheets visibleTitle="Second" />);
+  expect(screen.queryByText('Second')).toBeNull();
+
+  await finishAnimations();
+  expect(screen.getByText('Second')).toBeOnTheScreen();
+  expect(screen.queryByText('First')).toBeNull();
+});
+
+it('presents a child sheet over its parent', async () => {
+  await renderWithStore(
+    <Sheet isVisible title="Parent" onClose={jest.fn()}>
+      <Sheet isVisible title="Child" onClose={jest.fn()} />
+    </Sheet>,
+  );
+  await finishAnimations();
+
+  expect(screen.getByText('Child')).toBeOnTheScreen();
+});
+
+it('calls onHidden once, after it has left', async () => {
+  const onHidden = jest.fn();
+  const { rerender } = await renderFirstSheet();
+
+  await rerender(<Sheets onHidden={onHidden} />);
+  expect(onHidden).not.toHaveBeenCalled();
+
+  await finishAnimations();
+  expect(onHidden).toHaveBeenCalledTimes(1);
+});
+
+it('calls onClose from the close button', async () => {
+  const onClose = jest.fn();
+  await renderWithStore(<Sheet isVisible title="First" onClose={onClose} />);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('leaves a toast on screen when it closes', async () => {
+  const { rerender } = await renderFirstSheet();
+  await act(async () => showToast('Saved'));
+
+  await rerender(<Sheets />);
+  await finishAnimations();
+
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
