@@ -68,8 +68,8 @@ export function useAiDraft(ticketId: string, draft: DraftContent) {
 
   function undoResult(): void {
     if (!replacement) return;
-    const { body, kind, aiAssisted } = replacement.previous;
-    dispatch(draftEdited({ ticketId, body, kind, aiAssisted }));
+    const { body, aiAssisted } = replacement.previous;
+    dispatch(draftEdited({ ticketId, body, aiAssisted }));
     setReplacement(undefined);
   }
 

@@ -65,6 +65,7 @@ export function useSavedReplyForm(reply: SavedReply | undefined, onDone: () => v
     requestError,
     isDirty: JSON.stringify(values) !== JSON.stringify(initialValues),
     isSaving: creation.isLoading || update.isLoading,
+    isSaved: creation.isSuccess || update.isSuccess,
     isDeleting: deletion.isLoading,
     changeValues: (changes: Partial<Values>) =>
       setValues((current) => ({ ...current, ...changes })),

@@ -1,18 +1,17 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { InlineNotice } from '@/components/composer/InlineNotice';
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { useAiAvailability } from '@/hooks/useAiAvailability';
 import type { AiMode } from '@/hooks/useAiDraft';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useStyles } from '@/hooks/useTheme';
 import type { DraftContent } from '@/store/draftMerging';
 
 import { BUTTON_HIT_SLOP, getStyles } from './AiButtons.styles';
-
-const MIN_WIDTH_FOR_ICONS = 370;
 
 const BUTTONS = {
   suggest: { label: 'Suggest', icon: Sparkles, hint: 'Drafts a reply when the box is empty' },
@@ -26,7 +25,7 @@ interface AiButtonsProps {
 
 export function AiButtons({ draft, onRequest }: AiButtonsProps): ReactElement {
   const styles = useStyles(getStyles);
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const { isConfigured, canRequest } = useAiAvailability(draft);
 
   if (!isConfigured) {
@@ -52,9 +51,7 @@ export function AiButtons({ draft, onRequest }: AiButtonsProps): ReactElement {
             style={[styles.button, canRequest[mode] && styles.enabledButton]}
             onPress={() => onRequest(mode)}
           >
-            {width / fontScale >= MIN_WIDTH_FOR_ICONS && (
-              <Icon icon={icon} color={color} size={16} />
-            )}
+            {!isNarrow && <Icon icon={icon} color={color} size={16} />}
             <AppText variant="snippet" weight="600" color={color} maxFontSizeMultiplier={1.5}>
               {label}
             </AppText>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useStyles } from '@/hooks/useTheme';
@@ -20,15 +20,18 @@ export function AttachmentTray({
 }: AttachmentTrayProps): ReactElement | null {
   const styles = useStyles(getStyles);
   const dispatch = useAppDispatch();
+  const scrollViewRef = useRef<ScrollView>(null);
   if (attachments.length === 0) return null;
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.tray}
       contentContainerStyle={styles.content}
+      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
     >
       {attachments.map((attachment) => (
         <AttachmentTrayItem

@@ -11,6 +11,7 @@ import { AiPreviewSheet } from '@/components/ai/AiPreviewSheet';
 import { AppText, Button, SegmentedControl } from '@/components/ui';
 import { useAiDraft } from '@/hooks/useAiDraft';
 import { useComposer } from '@/hooks/useComposer';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useStyles } from '@/hooks/useTheme';
 import { getSendOptions } from '@/services/sending/rules';
 import { useAppSelector } from '@/store/hooks';
@@ -48,6 +49,7 @@ function ComposerForm({
   const styles = useStyles(getStyles);
   const { draft, isOnline, ...composer } = useComposer(ticket, lastSeenMessageId);
   const ai = useAiDraft(ticket.id, draft);
+  const isNarrow = useIsNarrowScreen();
   const isNote = draft.kind === 'note';
 
   const activity = !isNote && draft.body.trim() !== '' ? 'replying' : 'viewing';
@@ -68,7 +70,7 @@ function ComposerForm({
       <View style={styles.row}>
         <SegmentedControl
           label="Message type"
-          options={KIND_OPTIONS}
+          options={isNarrow ? KIND_OPTIONS.map(({ icon, ...option }) => option) : KIND_OPTIONS}
           value={draft.kind}
           onChange={composer.setKind}
         />

@@ -4,8 +4,10 @@ import { type Palette, RADIUS, SPACING } from '@/constants/theme';
 
 export const getStyles = (palette: Palette) =>
   StyleSheet.create({
+    failure: { flexShrink: 1, alignItems: 'flex-end', gap: 2 },
     // The gap keeps the touch targets of Edit and the retry label apart.
-    failure: { flexShrink: 1, flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+    failureActions: { flexDirection: 'row', gap: SPACING.lg },
+    failureReason: { paddingHorizontal: SPACING.xs, textAlign: 'right' },
     heldCard: {
       width: '100%',
       gap: SPACING.ms,

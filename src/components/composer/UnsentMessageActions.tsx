@@ -27,12 +27,18 @@ export function UnsentMessageActions({ message }: { message: UnsentMessage }): R
   if (state === 'failed') {
     return (
       <View style={styles.failure}>
-        <TextButton label="Edit" onPress={editMessage} />
-        <DeliveryLabel
-          state="failed"
-          reason={errorMessage}
-          onRetry={() => void dispatch(retryUnsentMessage(clientMessageId))}
-        />
+        <View style={styles.failureActions}>
+          <TextButton label="Edit" onPress={editMessage} />
+          <DeliveryLabel
+            state="failed"
+            onRetry={() => void dispatch(retryUnsentMessage(clientMessageId))}
+          />
+        </View>
+        {errorMessage && (
+          <AppText variant="caption" color="textMuted" style={styles.failureReason}>
+            {errorMessage}
+          </AppText>
+        )}
       </View>
     );
   }

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { SavedReply } from '@/api';
-import { Banner, Button, ConfirmSheet, OfflineBanner, Sheet } from '@/components/ui';
+import { FormSheet } from '@/components/ticket/FormSheet';
+import { Banner, Button, ConfirmSheet, OfflineBanner } from '@/components/ui';
 import { useSavedReplyForm } from '@/hooks/useSavedReplyForm';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';
@@ -20,35 +21,21 @@ interface SavedReplyEditorProps {
 export function SavedReplyEditor({ reply, onClosed }: SavedReplyEditorProps): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const [isVisible, setIsVisible] = useState(true);
-  const [question, setQuestion] = useState<'discard' | 'delete' | null>(null);
-  const confirmedActionRef = useRef<(() => void) | null>(null);
-  const closeEditor = () => setIsVisible(false);
-  const form = useSavedReplyForm(reply, closeEditor);
+  const [confirmation, setConfirmation] = useState<'hidden' | 'visible' | 'accepted'>('hidden');
+  const form = useSavedReplyForm(reply, () => setIsVisible(false));
 
-  // iOS cannot dismiss the editor while the question over it is still closing.
-  const getQuestionProps = (action: () => void) => ({
-    isDestructive: true,
-    onClose: () => setQuestion(null),
-    onConfirm: () => {
-      confirmedActionRef.current = action;
-      setQuestion(null);
-    },
-    onHidden: () => {
-      confirmedActionRef.current?.();
-      confirmedActionRef.current = null;
-    },
-  });
-
-  let notice: ReactElement | undefined;
-  if (form.requestError)
-    notice = <Banner icon={CircleAlert} tone="danger" title={form.requestError} />;
-  if (!isOnline) notice = <OfflineBanner title="Offline — reconnect to save changes" />;
+  function renderNotice(): ReactElement | null {
+    if (!isOnline) return <OfflineBanner title="Offline — reconnect to save" />;
+    if (!form.requestError) return null;
+    return <Banner icon={CircleAlert} tone="danger" title={form.requestError} />;
+  }
 
   return (
-    <Sheet
+    <FormSheet
       isVisible={isVisible}
+      hasUnsavedChanges={form.isDirty}
       title={reply ? 'Edit saved reply' : 'New saved reply'}
-      toolbar={notice}
+      toolbar={renderNotice()}
       footer={
         <>
           {reply && (
@@ -58,32 +45,25 @@ export function SavedReplyEditor({ reply, onClosed }: SavedReplyEditorProps): Re
               disabled={!isOnline}
               isLoading={form.isDeleting}
               style={{ flex: 1 }}
-              onPress={() => setQuestion('delete')}
+              onPress={() => setConfirmation('visible')}
             />
           )}
           <Button
             label="Save"
             disabled={!isOnline}
-            isLoading={form.isSaving}
+            // A second tap while the sheet slides out would create the reply again.
+            isLoading={form.isSaving || form.isSaved}
             style={{ flex: 2 }}
-            onPress={() => isVisible && void form.saveReply()}
+            onPress={() => void form.saveReply()}
           />
         </>
       }
-      onClose={() => (form.isDirty ? setQuestion('discard') : closeEditor())}
+      onClose={() => setIsVisible(false)}
       onHidden={onClosed}
     >
       <SavedReplyFields form={form} />
       <ConfirmSheet
-        isVisible={question === 'discard'}
-        title="Discard your changes?"
-        message="They haven't been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        {...getQuestionProps(closeEditor)}
-      />
-      <ConfirmSheet
-        isVisible={question === 'delete'}
+        isVisible={confirmation === 'visible'}
         title="Delete this reply?"
         message={
           reply?.scope === 'team'
@@ -91,8 +71,15 @@ export function SavedReplyEditor({ reply, onClosed }: SavedReplyEditorProps): Re
             : "This can't be undone."
         }
         confirmLabel="Delete"
-        {...getQuestionProps(() => void form.deleteReply())}
+        isDestructive
+        onConfirm={() => setConfirmation('accepted')}
+        onClose={() => setConfirmation('hidden')}
+        // iOS cannot dismiss the editor while this sheet is still closing.
+        onHidden={() => {
+          setConfirmation('hidden');
+          if (confirmation === 'accepted') void form.deleteReply();
+        }}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

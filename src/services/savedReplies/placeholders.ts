@@ -4,7 +4,7 @@ export const PLACEHOLDER_LABELS = {
   requester: 'Requester',
   store: 'Store',
   agent: 'Your name',
-  ticket: 'Ticket number',
+  ticket: 'Ticket #',
 };
 
 type PlaceholderName = keyof typeof PLACEHOLDER_LABELS;

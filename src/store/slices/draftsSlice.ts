@@ -15,7 +15,8 @@ import {
   type SendOptions,
 } from '../draftMerging';
 import type { RootState } from '../types';
-import { draftSubmitted, messageMovedToDraft } from './unsentMessagesSlice';
+import { selectHasGroupReplyDraft } from './groupReplyDraftsSlice';
+import { draftSubmitted, messageMovedToDraft, selectUnsentMessages } from './unsentMessagesSlice';
 
 const MAX_UNCONFIRMED_VERSION_COUNT = 50;
 
@@ -143,7 +144,8 @@ export const selectHasDraft = (state: RootState, ticketId: string): boolean =>
 
 /** True if something that the user wrote or attached exists only on this phone. */
 export const selectHasUnsyncedText = (state: RootState): boolean =>
-  state.composer.unsentMessages.length > 0 ||
+  selectUnsentMessages(state).length > 0 ||
+  selectHasGroupReplyDraft(state) ||
   Object.values(selectDrafts(state)).some(
     (draft) => draft.attachments.length > 0 || (hasDraftContent(draft) && !isDraftSynced(draft)),
   );
