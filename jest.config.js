@@ -10,6 +10,7 @@ const UNCOMPILED_PACKAGES = [
   'react-redux',
   '@shopify/flash-list',
   'lucide-react-native',
+  'direction',
   'uuid',
 ];
 
