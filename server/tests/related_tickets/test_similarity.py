@@ -54,6 +54,13 @@ async def test_service_request_is_not_related_to_a_fault(check_related):
     )
 
 
+async def test_question_is_not_related_to_a_fault(check_related):
+    assert not await check_related(
+        ("Till update", "When is the next till update?"),
+        ("Till update", "It crashed after the update."),
+    )
+
+
 async def test_shared_signature_does_not_relate_tickets(check_related):
     assert not await check_related(
         ("Door alarm", f"It beeps.{SIGNATURE}"), ("Fridge sensor", f"It reads zero.{SIGNATURE}")

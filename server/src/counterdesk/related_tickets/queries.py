@@ -19,10 +19,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from counterdesk.models.ticket import Ticket
 from counterdesk.models.ticket_terms import TicketTerms
+from counterdesk.related_tickets.rules import MIN_SIMILARITY, Candidate, select_related_ids
 from counterdesk.tickets.similarity.terms import TOPIC_PREFIX
 
-# Chosen for precision on benchmarks/related_tickets/tuning_set.json.
-MIN_SIMILARITY = 0.34
 MIN_SHARED_TERM_COUNT = 2
 KEY_TERM_COUNT = 6
 # Only this many of the newest tickets that have a key term are scored.
@@ -52,10 +51,10 @@ async def find_similar_tickets(
     )
     similarity = func.sum(candidate_term.c.weight * source_term.c.weight)
     statement = (
-        select(candidates.c.id)
+        select(candidates.c.id, candidates.c.terms, candidates.c.weights, similarity)
         .join_from(candidates, candidate_term, true())
         .join(source_term, source_term.c.term == candidate_term.c.term)
-        .group_by(candidates.c.id, candidates.c.last_message_at)
+        .group_by(*candidates.c)
         .having(
             similarity >= MIN_SIMILARITY,
             func.count() >= MIN_SHARED_TERM_COUNT,
@@ -65,7 +64,16 @@ async def find_similar_tickets(
         .order_by(similarity.desc(), candidates.c.last_message_at.desc())
         .limit(limit)
     )
-    return list(await session.scalars(statement))
+    return select_related_ids(
+        [
+            Candidate(
+                ticket_id=ticket_id,
+                similarity=score,
+                term_weights=dict(zip(terms, weights, strict=True)),
+            )
+            for ticket_id, terms, weights, score in await session.execute(statement)
+        ]
+    )
 
 
 def get_key_terms(source: TicketTerms) -> list[str]:

@@ -11,7 +11,7 @@ from counterdesk.tickets.similarity import vocabulary
 TOPIC_PREFIX = "topic:"
 SYMPTOM_PREFIX = "symptom:"
 
-# Chosen on benchmarks/related_tickets/tuning_set.json.
+# Chosen on the tuning sets in benchmarks/related_tickets.
 CODE_WEIGHT = 2.5
 MAIN_TOPIC_WEIGHT = 1.6
 SYMPTOM_WEIGHT = 1.6
@@ -37,7 +37,8 @@ def compile_named_patterns(patterns: Mapping[str, str]) -> re.Pattern[str]:
 
 TOPIC_PATTERN = compile_named_patterns(vocabulary.TOPIC_PATTERNS)
 SYMPTOM_PATTERN = compile_named_patterns(vocabulary.SYMPTOM_PATTERNS)
-SERVICE_REQUEST_PATTERN = compile_whole_words(vocabulary.SERVICE_REQUEST_PATTERN)
+REQUEST_PATTERN = compile_whole_words(vocabulary.REQUEST_PATTERN)
+WEAK_FAULT_PATTERN = compile_whole_words(vocabulary.WEAK_FAULT_PATTERN)
 FAULT_PATTERN = compile_whole_words(vocabulary.FAULT_PATTERN)
 STOP_WORDS = frozenset(vocabulary.STOP_WORDS.split())
 
@@ -75,8 +76,13 @@ def split_words(folded_text: str) -> list[str]:
 
 
 def is_service_request(text: TicketText) -> bool:
+    """Return whether the ticket reports no fault, and so cannot be part of an outage."""
     whole_text = f"{text.subject} {text.body}"
-    return bool(SERVICE_REQUEST_PATTERN.search(whole_text) and not FAULT_PATTERN.search(whole_text))
+    if FAULT_PATTERN.search(whole_text):
+        return False
+    if REQUEST_PATTERN.search(whole_text):
+        return True
+    return not (SYMPTOM_PATTERN.search(whole_text) or WEAK_FAULT_PATTERN.search(whole_text))
 
 
 def weigh_terms(text: TicketText, stems: Mapping[str, str]) -> dict[str, float]:

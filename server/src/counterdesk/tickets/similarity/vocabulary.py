@@ -9,6 +9,7 @@ TOPIC_PATTERNS = {
     "loyalty": "loyalty(?: card| point| app)?|reward(?:s? card|s? app)?|club ?card|points",
     "lottery": "(?:lottery|lotto)(?: terminal| machine)?|scratch ?card",
     "refund": "refund(?:ed|ing)?",
+    "backoffice": "portal|dashboard|back office(?! pc| computer| printer)",
     "payout": "payout|settlement|card takings|(?:bank )?deposit",
     "card": (
         "(?:credit |debit )?card(?: machine| reader| terminal| payment| transaction)?|pdq|eftpos"
@@ -45,15 +46,19 @@ SYMPTOM_PATTERNS = {
     "timeout": "tim(?:e|es|ed|ing) ?out|no response|spin(?:ning)?|hang(?:ing)?|hung",
     "offline": (
         "off ?line|(?:dis|re)?connect(?:ed|ing|ion|ivity)?|unreachable|unavailable|outage"
-        "|comms|communication|(?<!shut )(?<!come )down|no internet"
+        "|comms|communication|no internet|no service"
+        "|(?:is|are|been|gone|went|system|server) down|down(?= on | since | again| today|$)"
     ),
-    "crash": "crash(?:es|ed|ing)?|quit(?:ting)?|clos(?:es|ing) (?:by )?(?:itself|themselves)",
+    "crash": (
+        "crash(?:es|ed|ing)?|quit(?:ting)?|keeps? (?:closing|shutting)|shuts down"
+        "|clos(?:es|ing) (?:by )?(?:itself|themselves)"
+    ),
     "freeze": "freez(?:e|ing)|frozen?|stuck|not responding|locks? up",
     "restart": "keeps? (?:restart|reboot)ing|(?:re)?boot loop",
     "slow": "slow(?:ly)?|sluggish|crawl(?:ing)?|lag(?:gy|ging)?|tak(?:es?|ing) (?:ages|forever)",
     "decline": "declin(?:e|ed|ing)|reject(?:ed|ing)?|refus(?:e|ed|ing)",
     "login": "(?:log|sign)(?:ged|ging|ed|ing)? ?(?:in|on|into)|password|locked out|credential",
-    "upgrade": "update|upgraded?|(?:new )?version|firmware|patch",
+    "upgrade": "updated?|upgraded?|(?:new )?version|firmware|patch",
     "sync": "sync(?:ed|ing|hroni[sz]\\w+)?|updating|out of date",
     "missing": (
         "missing|(?:not|arent|isnt|havent|hasnt|dont|never) (?:show|appear|arriv|receiv|com)\\w*"
@@ -66,21 +71,34 @@ SYMPTOM_PATTERNS = {
     "license": "licen[cs]e|subscription",
     "voicemail": "voice ?mail|answer ?phone|answering machine",
     "wrong": "wrong|incorrect",
+    "damage": (
+        "crack(?:ed)?|smashed|snapped|dropped (?:it|the)|knocked|spil(?:t|led)"
+        "|frayed|loose|damaged?"
+    ),
+    "power": "batter(?:y|ies)|charger|wont (?:charge|turn on|switch on)|no power",
+    "jam": "jam(?:med|ming)?",
+    "theft": "stolen|theft",
 }
 
 # Nearly any ticket may mention a till, so it is the main topic only of one that has no other.
 GENERIC_TOPIC = "till"
 
-# A ticket is a service request when it matches the first of these and not the second.
-SERVICE_REQUEST_PATTERN = (
-    "how (?:do|can|to|long|much)|(?:can|could|may) (?:i|we) (?:get|have|order|borrow|add|change)"
-    "|(?:please|(?:can|could|would) you) "
-    "(?:add|set|create|change|update|remove|delete|order|install|reset|tell|arrange)"
-    "|(?:would|wed|id) like|is there a way|is it (?:ok|possible)|quote"
-    "|new (?:starter|hire|employee)|(?:need|want) (?:a new|another|more|to (?:add|order|change))"
-)
+# A ticket reports a fault when it matches FAULT_PATTERN. Unless it matches REQUEST_PATTERN, a
+# symptom or a match of WEAK_FAULT_PATTERN is enough.
 FAULT_PATTERN = (
-    "not working|cant|cannot|wont|doesnt|isnt|arent|unable|error|fail\\w*|down|broken|stopped|keep"
+    "not working|cant(?! remember)|cannot|wont|doesnt|isnt|arent|unable|error"
+    "|fail\\w*|broken|stopped|keep|(?:is|are|been|gone|went) down|dead|nobody|none|crash\\w*"
+)
+WEAK_FAULT_PATTERN = (
+    "no|not|nothing|never|dont|didnt|hasnt|havent|since|still|say|saying|show|showing|warning"
+    "|problem|issue|fault|lost|instead|every|all|down|off"
+)
+REQUEST_PATTERN = (
+    "how (?:do|can|to|long|much)|(?:where|who) (?:do|can)|when (?:is|does|will)|which"
+    "|(?:can|could|may|should) (?:i|we)|(?:please|(?:can|could|would) you) "
+    "(?:add|set|create|change|update|remove|delete|order|install|reset|explain|arrange)"
+    "|(?:would|wed|id) like|is there a|is it (?:ok|possible)|quote|new (?:starter|hire|employee)"
+    "|(?:need|want) (?:a new|another|more|to (?:add|order|change))"
 )
 
 # Words that say nothing about which problem a ticket reports, beyond PostgreSQL's own stop words.
