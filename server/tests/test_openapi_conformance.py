@@ -17,6 +17,7 @@ from tests.support.seeded_store import seed_store
 EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLES", "20"))
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 ID_NAMES_BY_FIELD = {"lastSeenMessageId": "messageId", "expectedAssigneeId": "assigneeId"}
+VALID_TEXTS_BY_FIELD = {"timeZone": "Europe/London", "contact": "owner@example.com"}
 
 schemathesis.checks.load_all_checks()
 CHECKS = [
@@ -26,11 +27,13 @@ CHECKS = [
     schemathesis.checks.response_schema_conformance,
 ]
 schema = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT)
+schema.config.generation.update(with_security_parameters=False)
 
 
 @schemathesis.serializer("message/rfc822")
 def serialize_mail(_context, value):
-    return getattr(value, "data", None) or str(value).encode(errors="replace")
+    content = getattr(value, "data", None) or str(value).encode(errors="replace")
+    return b"From: owner@example.com\r\n" + content
 
 
 @pytest.fixture
@@ -38,13 +41,18 @@ def adapters(adapters):
     return dataclasses.replace(adapters, ai_provider=EchoAiProvider())
 
 
-def substitute_real_ids(fields, ids):
-    """Replace generated UUIDs, so that requests get past the lookups to the rules behind them."""
+def substitute_valid_values(fields, ids):
+    """Replace what cannot be guessed, so that requests get past it to the rules behind it."""
     if not isinstance(fields, dict):
         return
     for name, value in fields.items():
-        if isinstance(value, str) and UUID_PATTERN.fullmatch(value):
+        if not isinstance(value, str):
+            substitute_valid_values(value, ids)
+        elif UUID_PATTERN.fullmatch(value):
             fields[name] = ids.get(ID_NAMES_BY_FIELD.get(name, name), value)
+        # Strings of odd length are left as they are, to test the refusal too.
+        elif len(value) % 2 == 0:
+            fields[name] = VALID_TEXTS_BY_FIELD.get(name, value)
 
 
 def fuzz_operation(operation, base_url, seeded_store):
@@ -62,8 +70,8 @@ def fuzz_operation(operation, base_url, seeded_store):
         | operation.as_strategy(GenerationMode.NEGATIVE)
     )
     def send_case(case):
-        substitute_real_ids(case.path_parameters, seeded_store.ids)
-        substitute_real_ids(case.body, seeded_store.ids)
+        for fields in (case.path_parameters, case.query, case.body):
+            substitute_valid_values(fields, seeded_store.ids)
         headers = seeded_store.get_headers(operation.path)
         case.call_and_validate(base_url, headers=headers, checks=CHECKS)
 

@@ -63,7 +63,7 @@ footer { margin-top: auto; color: var(--text-muted); font-size: 0.8125rem; text-
 .enrollment img { max-width: 100%; height: auto; border-radius: 10px; }
 .enrollment details { margin-top: -8px; }
 .enrollment .monospace { max-width: 20ch; user-select: all; }
-.recovery ul { padding: 0; line-height: 1.8; list-style: none; }
+.recovery ul { display: grid; gap: 0.5em; padding: 4px 0; line-height: 1.25; list-style: none; }
 .actions { display: flex; flex-wrap: wrap; gap: 8px; width: 100%; }
 .actions .button { flex: 1 1 6rem; }
 .reason summary { justify-content: start; padding: 0; }
