@@ -26,6 +26,12 @@ async def test_contact_is_compared_without_case(client, factory, store):
     assert len(await factory.load_rows(Requester)) == 1
 
 
+async def test_keyword_is_read_without_case_or_padding(client, agent_client, store):
+    await post_request(client, store, priority=" High")
+
+    assert (await list_tickets(agent_client))[0]["priority"] == "high"
+
+
 async def test_webhook_channel_takes_any_contact(client, store):
     requester = {"name": "Till 2", "contact": "till-2"}
 

@@ -1,6 +1,7 @@
 """The support mailbox, over IMAP. Every call blocks."""
 
 import imaplib
+import re
 import ssl
 from urllib.parse import unquote
 
@@ -13,6 +14,7 @@ from counterdesk.core.settings import is_loopback_host
 DONE_MAILBOX_NAME = "Counterdesk done"
 SET_ASIDE_MAILBOX_NAME = "Counterdesk set aside"
 IMAP_TIMEOUT_SECONDS = 30
+NAMESPACE_PREFIX_PATTERN = re.compile(r'\(\("([^"]*)"')
 MAILBOX_ERRORS = (ImapToolsError, imaplib.IMAP4.error, OSError)
 
 
@@ -35,7 +37,11 @@ def open_mailbox(url: AnyUrl) -> BaseMailBox:
     """Log in and select the mailbox that the URL's path names, or INBOX."""
     mailbox = connect_mailbox(url)
     mailbox_name = unquote(url.path or "").strip("/") or "INBOX"
-    return mailbox.login(unquote(url.username or ""), unquote(url.password or ""), mailbox_name)
+    mailbox.login(unquote(url.username or ""), unquote(url.password or ""), mailbox_name)
+    # Servers announce MOVE only after login. Without it, a mail is copied and then expunged.
+    _, [capabilities] = mailbox.client.capability()
+    mailbox.client.capabilities = tuple(capabilities.decode().upper().split())
+    return mailbox
 
 
 def list_waiting_uids(mailbox: BaseMailBox, *, max_bytes: int) -> tuple[list[str], list[str]]:
@@ -44,13 +50,13 @@ def list_waiting_uids(mailbox: BaseMailBox, *, max_bytes: int) -> tuple[list[str
     return sorted(uids, key=int), mailbox.uids(f"UNDELETED LARGER {max_bytes}")
 
 
-def fetch_raw_mail(mailbox: BaseMailBox, uid: str) -> bytes | None:
-    """Return None if the mail is gone, as when another worker has just moved it."""
+def fetch_raw_mail(mailbox: BaseMailBox, uid: str) -> bytes:
     # BaseMailBox.fetch would also run the mail through the standard library's parser.
     status, items = mailbox.client.uid("FETCH", uid, "(BODY.PEEK[])")
-    if status != "OK":
-        raise UnreadableMailError(f"FETCH of UID {uid} returned {status}")
-    return next((item[1] for item in items if isinstance(item, tuple)), None)
+    contents: list[bytes] = [item[1] for item in items if isinstance(item, tuple)]
+    if not contents:
+        raise UnreadableMailError(f"FETCH of UID {uid} returned {status} and no content")
+    return contents[0]
 
 
 def move_mail(mailbox: BaseMailBox, uid: str, destination_name: str) -> None:
@@ -62,10 +68,12 @@ def move_mail(mailbox: BaseMailBox, uid: str, destination_name: str) -> None:
 
 
 def get_mailbox_path(mailbox: BaseMailBox, name: str) -> str:
-    """Return a path below INBOX on servers, such as Courier, that allow no other."""
-    entries = mailbox.folder.list()
-    has_inbox_prefix = len(entries) > 1 and all(entry.name.startswith("INBOX") for entry in entries)
-    return f"INBOX{entries[0].delim}{name}" if has_inbox_prefix else name
+    """Prefix the personal namespace, which is "INBOX." on some servers."""
+    if "NAMESPACE" not in mailbox.client.capabilities:
+        return name
+    _, [namespaces] = mailbox.client.namespace()
+    prefix = NAMESPACE_PREFIX_PATTERN.match(namespaces.decode())
+    return prefix[1] + name if prefix else name
 
 
 def count_set_aside_mail(url: AnyUrl) -> int:

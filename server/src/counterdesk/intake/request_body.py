@@ -3,11 +3,12 @@
 FastAPI reads a declared body before it authenticates, so the routes declare none and call these.
 """
 
+import asyncio
 import json
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from io import BytesIO
 
+from aiofiles.tempfile import SpooledTemporaryFile
 from fastapi import Request
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
@@ -22,16 +23,32 @@ from counterdesk.intake.schemas import IntakeRequest
 MAX_FORM_PART_COUNT = 100
 
 
-async def read_body(request: Request, max_bytes: int) -> bytes:
-    # Unlike request.body(), which joins its chunks, this never holds the body twice.
-    buffer = BytesIO()
+# Bounds memory, since a mail is held whole, beside its decoded parts, until it is stored.
+mail_semaphore = asyncio.Semaphore(2)
+
+
+@asynccontextmanager
+async def open_raw_mail(request: Request) -> AsyncIterator[bytes]:
+    """Spool the body to disk first, so that a slow sender keeps no other waiting."""
+    async with SpooledTemporaryFile(max_size=MEGABYTE) as file:
+        async for chunk in request.stream():
+            await file.write(chunk)
+        await file.seek(0)
+        async with mail_semaphore:
+            yield await file.read()
+
+
+async def read_json_body(request: Request) -> bytes:
+    content = bytearray()
     async for chunk in request.stream():
-        buffer.write(chunk)
-        if buffer.tell() > max_bytes:
-            raise BodyTooLargeError(
-                f"The request is larger than the limit of {max_bytes // MEGABYTE} MB."
-            )
-    return buffer.getvalue()
+        content += chunk
+        check_json_size(len(content))
+    return bytes(content)
+
+
+def check_json_size(size_bytes: int) -> None:
+    if size_bytes > MAX_JSON_BODY_BYTES:
+        raise BodyTooLargeError(f"JSON can be at most {MAX_JSON_BODY_BYTES // MEGABYTE} MB.")
 
 
 @asynccontextmanager
@@ -39,7 +56,7 @@ async def open_intake_request(
     request: Request,
 ) -> AsyncIterator[tuple[IntakeRequest, list[IncomingFile]]]:
     if not request.headers.get("content-type", "").lower().startswith("multipart/form-data"):
-        yield parse_intake_request(await read_body(request, MAX_JSON_BODY_BYTES)), []
+        yield parse_intake_request(await read_json_body(request)), []
         return
     async with request.form(max_files=MAX_FORM_PART_COUNT, max_fields=MAX_FORM_PART_COUNT) as form:
         yield parse_intake_request(await read_payload_part(form)), get_files(form)
@@ -51,8 +68,7 @@ async def read_payload_part(form: FormData) -> bytes:
         raise InvalidFieldError("payload", "Send the JSON request in the field named payload.")
     if isinstance(payload, str):
         return payload.encode()
-    if (payload.size or 0) > MAX_JSON_BODY_BYTES:
-        raise BodyTooLargeError(f"payload can be at most {MAX_JSON_BODY_BYTES // MEGABYTE} MB.")
+    check_json_size(payload.size or 0)
     return await payload.read()
 
 

@@ -8,10 +8,10 @@ from counterdesk.attachments.rules import MAX_MULTIPART_BODY_BYTES
 from counterdesk.core.dependencies import Context
 from counterdesk.intake.authentication import IntakeStore
 from counterdesk.intake.idempotency import IntakeResult
-from counterdesk.intake.mail.parser import MAX_MAIL_BYTES
+from counterdesk.intake.mail.limits import MAX_MAIL_BYTES
 from counterdesk.intake.mail.service import receive_mail
 from counterdesk.intake.openapi_bodies import INTAKE_REQUEST_BODY, MAIL_REQUEST_BODY
-from counterdesk.intake.request_body import open_intake_request, read_body
+from counterdesk.intake.request_body import open_intake_request, open_raw_mail
 from counterdesk.intake.schemas import IntakeReceipt
 from counterdesk.intake.service import receive_request
 
@@ -49,6 +49,6 @@ async def submit_request(request: Request, context: Context, store: IntakeStore)
 )
 async def submit_mail(request: Request, context: Context, store: IntakeStore) -> Response:
     """Take a raw mail for the store."""
-    raw_mail = await read_body(request, MAX_MAIL_BYTES)
-    result = await receive_mail(context, raw_mail, store_id=store.id)
+    async with open_raw_mail(request) as raw_mail:
+        result = await receive_mail(context, raw_mail, store_id=store.id)
     return Response(status_code=HTTPStatus.ACCEPTED) if result is None else build_response(result)

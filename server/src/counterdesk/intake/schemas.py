@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import ConfigDict, Field
+from pydantic import BeforeValidator, ConfigDict, Field
 
 from counterdesk.core.schemas import (
     MessageBody,
@@ -18,6 +18,14 @@ MAX_CONTACT_LENGTH = 254
 MAX_EXTERNAL_ID_LENGTH = 255
 MAX_TICKET_NUMBER = 2**31 - 1
 
+
+def normalize_keyword(value: object) -> object:
+    return value.strip().lower() if isinstance(value, str) else value
+
+
+Kind = Annotated[RequesterKind, BeforeValidator(normalize_keyword)]
+Priority = Annotated[TicketPriority, BeforeValidator(normalize_keyword)]
+Channel = Annotated[TicketChannel, BeforeValidator(normalize_keyword)]
 ExternalId = Annotated[SingleLineText, Field(min_length=1, max_length=MAX_EXTERNAL_ID_LENGTH)]
 TicketNumber = Annotated[int, Field(ge=1, le=MAX_TICKET_NUMBER)]
 
@@ -25,7 +33,7 @@ TicketNumber = Annotated[int, Field(ge=1, le=MAX_TICKET_NUMBER)]
 class IntakeRequester(RequestSchema):
     name: Annotated[SingleLineText, Field(min_length=1, max_length=MAX_REQUESTER_NAME_LENGTH)]
     contact: Annotated[SingleLineText, Field(min_length=1, max_length=MAX_CONTACT_LENGTH)]
-    kind: RequesterKind = RequesterKind.CUSTOMER
+    kind: Kind = RequesterKind.CUSTOMER
 
 
 class IntakeRequest(RequestSchema):
@@ -35,8 +43,8 @@ class IntakeRequest(RequestSchema):
     requester: IntakeRequester
     subject: Subject | None = Field(None, description="Required unless ticketNumber is given.")
     body: MessageBody
-    priority: TicketPriority | None = Field(None, description="Of a new ticket; normal if absent.")
-    channel: TicketChannel | None = Field(None, description="Of a new ticket; email if absent.")
+    priority: Priority | None = Field(None, description="Of a new ticket; normal if absent.")
+    channel: Channel | None = Field(None, description="Of a new ticket; email if absent.")
     ticket_number: TicketNumber | None = Field(None, description="The ticket that this answers.")
     external_id: ExternalId | None = Field(None, description="Makes a repeated request harmless.")
 

@@ -2,7 +2,9 @@
 
 import asyncio
 
-from counterdesk.intake.mail.parser import MAX_MAIL_BYTES
+import pytest
+
+from counterdesk.intake.mail.limits import MAX_MAIL_BYTES
 from counterdesk.models.message import Message
 from tests.support.api import list_tickets
 from tests.support.intake import (
@@ -110,8 +112,12 @@ async def test_concurrent_repeats_without_a_message_id_store_one_message(client,
     assert len(list_stored_files(factory.context.settings)) == 1
 
 
-async def test_other_senders_mail_with_the_same_message_id_is_kept(client, store):
-    await post_mail(client, store, build_raw_mail(message_id="<1@x>", sender="other@example.com"))
+@pytest.mark.parametrize(
+    "difference",
+    [{"sender": "other@example.com"}, {"subject": "Other"}, {"files": [("a", PHOTO, "image/png")]}],
+)
+async def test_different_mail_with_the_same_message_id_is_kept(client, store, difference):
+    await post_mail(client, store, build_raw_mail(message_id="<1@x>", **difference))
 
     response = await post_mail(client, store, build_raw_mail(message_id="<1@x>"))
 

@@ -1,6 +1,6 @@
 import pytest
 
-from counterdesk.core.errors import InvalidFieldError
+from counterdesk.core.errors import BodyTooLargeError, InvalidFieldError
 from counterdesk.intake.mail.parser import parse_mail
 from tests.support.intake import PHOTO, build_raw_mail
 
@@ -65,6 +65,17 @@ def test_nul_is_removed():
     assert (mail.subject, mail.full_text) == ("ab", "cd")
 
 
+def test_terminal_colors_are_removed():
+    assert parse_parts("Subject: Log", b"\x1b[1;31mE42\x1b[0m").full_text == "E42"
+
+
+@pytest.mark.parametrize("line_ending", [b"\n", b"\r\n", b"\r"])
+def test_any_line_ending_is_read(line_ending):
+    mail = parse_mail(line_ending.join([b"From: a@example.com", b"Subject: Till", b"", b"E42"]))
+
+    assert (mail.sender_address, mail.subject, mail.full_text) == ("a@example.com", "Till", "E42")
+
+
 def test_damaged_text_points_to_the_original():
     mail = parse_parts("From: owner@example.com\nContent-Transfer-Encoding: base64", b"Y!*~")
 
@@ -82,6 +93,21 @@ def test_nesting_past_the_parsers_depth_is_refused():
 
     with pytest.raises(InvalidFieldError):
         parse_mail("".join(levels).encode())
+
+
+@pytest.mark.parametrize(
+    ("prefix", "repeated_bytes", "count", "limit_name"),
+    [
+        (b"Subject: ", b"=?", 4_001, "encoded words"),
+        (b"To: ", b"a@example.com,", 40_000, "bytes of headers"),
+        (b"A: b\n\n--part\nContent-Type: a/b", b";\n c=d", 100_000, "bytes of headers"),
+        (b"A: b\n\n", b"--part\n\n", 20_001, "start with"),
+        (b"A: b\n\n", b"\n", 2_000_001, "lines"),
+    ],
+)
+def test_mail_that_would_exhaust_the_parser_is_refused(prefix, repeated_bytes, count, limit_name):
+    with pytest.raises(BodyTooLargeError, match=limit_name):
+        parse_mail(prefix + repeated_bytes * count)
 
 
 @pytest.mark.parametrize(

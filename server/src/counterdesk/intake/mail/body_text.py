@@ -10,7 +10,8 @@ from counterdesk.intake.mail.html_text import convert_html_to_text
 MAX_TEXT_LENGTH = 1_000_000
 # A plain part this short may be only a footer or "view this mail in HTML".
 MAX_STUB_WORD_COUNT = 30
-CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\ufeff\ufffc]")
+# Pasted logs carry terminal color sequences.
+CONTROL_CHARACTER_PATTERN = re.compile(r"\x1b\[[\d;]{0,20}m|[\x00-\x08\x0e-\x1f\x7f\ufeff\ufffc]")
 # The parser does not report a body part's parameters.
 PLAIN_CONTENT_TYPE_PATTERN = re.compile(
     rb"^content-type:\s{0,8}text/plain(.{0,200}(?:\n[ \t].{0,200}){0,4})", re.I | re.M

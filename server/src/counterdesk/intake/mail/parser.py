@@ -1,14 +1,14 @@
 """From the bytes of a mail to what a ticket needs of it. No I/O."""
 
 import hashlib
+import json
 from dataclasses import dataclass
 from io import BytesIO
 
 from fast_mail_parser import DecodeError, ParseError, PyLazyAttachment, parse_email
 
 from counterdesk.attachments.incoming_files import IncomingFile
-from counterdesk.attachments.rules import MEGABYTE
-from counterdesk.core.errors import BodyTooLargeError, InvalidFieldError
+from counterdesk.core.errors import InvalidFieldError
 from counterdesk.intake.mail.body_text import extract_body_text
 from counterdesk.intake.mail.delivery_reports import (
     MAX_REPORT_PART_LENGTH,
@@ -18,10 +18,13 @@ from counterdesk.intake.mail.delivery_reports import (
     parse_delivery_report,
 )
 from counterdesk.intake.mail.headers import MailHeaders
+from counterdesk.intake.mail.limits import (
+    MAX_MAIL_ATTACHMENT_COUNT,
+    check_count,
+    check_mail_structure,
+)
 from counterdesk.intake.mail.quote_folding import remove_quoted_history
 
-MAX_MAIL_BYTES = 40 * MEGABYTE
-MAX_MAIL_ATTACHMENT_COUNT = 200
 DAMAGED_TEXT_NOTICE = "(The text of this mail is damaged. Open the original mail to read it.)"
 SIGNATURE_CONTENT_TYPES = (
     "application/pkcs7-signature",
@@ -49,6 +52,10 @@ class ParsedMail:
 
 
 def parse_mail(raw_mail: bytes) -> ParsedMail:
+    if b"\n" not in raw_mail:
+        # The parser would read a mail with CR line endings as a single header.
+        raw_mail = raw_mail.replace(b"\r", b"\n")
+    check_mail_structure(raw_mail)
     try:
         headers = MailHeaders(parse_email(raw_mail, mode="metadata"))
         text, parts = read_parts(raw_mail)
@@ -58,8 +65,10 @@ def parse_mail(raw_mail: bytes) -> ParsedMail:
     message_id = headers.get_message_id()
     referenced_ids = headers.get_referenced_ids()
     sender_name, sender_address = headers.get_sender() or (None, None)
-    # Some devices reuse one Message-ID, and a stranger could send another mail's first.
-    identity = f"{message_id} {sender_address} {headers.subject}".encode()
+    files = [build_file(part) for part in parts if part.mimetype not in SIGNATURE_CONTENT_TYPES]
+    # The id alone would lose mail: scanners reuse one, and a stranger could use another's first.
+    file_summaries = [(file.file_name, file.size_bytes) for file in files]
+    identity = json.dumps([message_id, sender_address, headers.subject, file_summaries]).encode()
     return ParsedMail(
         fingerprint=hashlib.sha256(identity if message_id else raw_mail).hexdigest(),
         message_id=message_id,
@@ -72,7 +81,7 @@ def parse_mail(raw_mail: bytes) -> ParsedMail:
         visible_text=remove_quoted_history(
             text, subject=headers.subject, has_references=bool(referenced_ids)
         ),
-        files=[build_file(part) for part in parts if part.mimetype not in SIGNATURE_CONTENT_TYPES],
+        files=files,
         is_auto_reply=headers.is_auto_reply(),
         is_machine_sent=headers.is_machine_sent(),
         delivery_report=parse_delivery_report(
@@ -90,8 +99,7 @@ def read_parts(raw_mail: bytes) -> tuple[str, list[PyLazyAttachment]]:
         mail = parse_email(raw_mail, mode="lazy")
     except DecodeError:
         return DAMAGED_TEXT_NOTICE, []
-    if len(mail.attachments) > MAX_MAIL_ATTACHMENT_COUNT:
-        raise BodyTooLargeError(f"A mail can have at most {MAX_MAIL_ATTACHMENT_COUNT} attachments.")
+    check_count(len(mail.attachments), MAX_MAIL_ATTACHMENT_COUNT, "attachments")
     return extract_body_text(mail, raw_mail), mail.attachments
 
 
