@@ -50,7 +50,9 @@ export function useGroupReply(ticket: Ticket, seenMessage: Message) {
   }
 
   function startSelection(): void {
-    setSelection([{ ticket, lastSeenMessage: seenMessage }]);
+    // The ticks are kept for as long as their unsent text is.
+    const otherRecipients = body === '' ? [] : selection.slice(1);
+    setSelection([{ ticket, lastSeenMessage: seenMessage }, ...otherRecipients]);
     setStep('select');
   }
 
@@ -65,6 +67,7 @@ export function useGroupReply(ticket: Ticket, seenMessage: Message) {
 
   return {
     step,
+    recipients,
     tickets,
     body,
     lengthError,

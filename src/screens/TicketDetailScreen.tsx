@@ -6,10 +6,18 @@ import { useTicket } from '@/hooks/useTicket';
 import type { RootStackScreenProps } from '@/navigation/types';
 
 export function TicketDetailScreen({ route }: RootStackScreenProps<'TicketDetail'>): ReactElement {
-  const { ticket, isUnavailable, error, refetch } = useTicket(route.params.ticketId);
+  const { ticketId } = route.params;
+  const { ticket, isUnavailable, error, refetch } = useTicket(ticketId);
 
   if (!ticket) {
-    return <MissingTicket isUnavailable={isUnavailable} error={error} onRetry={refetch} />;
+    return (
+      <MissingTicket
+        ticketId={ticketId}
+        isUnavailable={isUnavailable}
+        error={error}
+        onRetry={refetch}
+      />
+    );
   }
   return <TicketDetail key={ticket.id} ticket={ticket} />;
 }

@@ -1,40 +1,35 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { useListAssigneeOptionsQuery } from '@/api';
+import type { AssigneeOption } from '@/api';
 import { SheetPlaceholder } from '@/components/ticket/SheetPlaceholder';
 import type { TicketSheetProps } from '@/components/ticket/ticketSheetProps';
-import { Avatar, OptionSheet } from '@/components/ui';
-import { useAssignTicket } from '@/hooks/useAssignTicket';
-import { useAppSelector } from '@/store/hooks';
-import { selectCurrentUser } from '@/store/slices/sessionSlice';
+import { Avatar, OptionRow, OptionSheet } from '@/components/ui';
+import { useAssigneeOptions } from '@/hooks/useAssigneeOptions';
+import { useStyles } from '@/hooks/useTheme';
 
 import { describeAgentOption, describeAssignee, describeLeadOption } from './assigneeText';
+import { getStyles } from './AssignSheet.styles';
 
 export function AssignSheet({ ticket, isVisible, onClose }: TicketSheetProps): ReactElement {
-  const user = useAppSelector(selectCurrentUser);
-  const assignTicket = useAssignTicket();
-  const query = useListAssigneeOptionsQuery(isVisible ? { ticketId: ticket.id } : skipToken);
-  const isLead = user?.role === 'lead';
+  const styles = useStyles(getStyles);
+  const { query, options, userId, isLead, selectOption } = useAssigneeOptions(ticket, isVisible);
+  const staffOptions = options?.filter(({ assigneeId }) => assigneeId !== null) ?? [];
+  const unassignOption = options?.find(({ assigneeId }) => assigneeId === null);
+  const role = isLead ? 'radio' : 'button';
 
-  // A claim that lands while the sheet is open must end in a 409, not in an accidental takeover.
-  const [expectedAssigneeId, setExpectedAssigneeId] = useState(ticket.assigneeId);
-  if (!isVisible && expectedAssigneeId !== ticket.assigneeId) {
-    setExpectedAssigneeId(ticket.assigneeId);
+  function getRowProps(option: AssigneeOption) {
+    const { assigneeId, name } = option;
+    const tone = assigneeId === userId ? 'solid' : undefined;
+    return {
+      ...(isLead ? describeLeadOption(option, userId) : describeAgentOption(option)),
+      leading: <Avatar name={assigneeId === null ? null : name} size={40} tone={tone} />,
+    };
   }
 
-  // An agent's one option depends on the assignee, so a cached one may be the opposite action.
-  const isStale = !isLead && (query.isFetching || query.isError);
-  const options = isStale ? undefined : query.data?.items;
-
-  function selectAssignee(assigneeId: string | null): void {
-    if (assigneeId === ticket.assigneeId) return;
-    const assignee = options?.find((option) => option.assigneeId === assigneeId);
-    void assignTicket(ticket.id, {
-      assigneeId,
-      assigneeName: assignee?.assigneeId ? assignee.name : null,
-      expectedAssigneeId,
-    });
+  function selectStaffOption(assigneeId: string | null): void {
+    const option = staffOptions.find((candidate) => candidate.assigneeId === assigneeId);
+    if (option) selectOption(option);
   }
 
   return (
@@ -42,25 +37,27 @@ export function AssignSheet({ ticket, isVisible, onClose }: TicketSheetProps): R
       isVisible={isVisible}
       title={`Assign #${ticket.number}`}
       subtitle={
-        isLead ? `Staff with access to ${ticket.storeName}` : describeAssignee(ticket, user?.id)
+        isLead ? `Staff with access to ${ticket.storeName}` : describeAssignee(ticket, userId)
       }
-      options={(options ?? []).map((option) => ({
-        value: option.assigneeId,
-        ...(isLead ? describeLeadOption(option, user.id) : describeAgentOption(option)),
-        leading: (
-          <Avatar
-            name={option.assigneeId && option.name}
-            size={40}
-            tone={option.assigneeId === user?.id ? 'solid' : undefined}
-          />
-        ),
-      }))}
-      optionRole={isLead ? 'radio' : 'button'}
+      options={staffOptions.map((option) => ({ value: option.assigneeId, ...getRowProps(option) }))}
+      optionRole={role}
       selectedValues={isLead ? [ticket.assigneeId] : []}
-      onSelect={selectAssignee}
+      onSelect={selectStaffOption}
       onClose={onClose}
     >
       {!options && <SheetPlaceholder contentName="staff" query={query} rowCount={isLead ? 3 : 1} />}
+      {unassignOption && isLead && <View style={styles.separator} />}
+      {unassignOption && (
+        <OptionRow
+          role={role}
+          isSelected={isLead && ticket.assigneeId === null}
+          onPress={() => {
+            selectOption(unassignOption);
+            onClose();
+          }}
+          {...getRowProps(unassignOption)}
+        />
+      )}
     </OptionSheet>
   );
 }

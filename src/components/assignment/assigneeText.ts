@@ -20,7 +20,7 @@ export function describeAgentOption({ assigneeId, unresolvedCount }: AssigneeOpt
   };
 }
 
-export function describeLeadOption(option: AssigneeOption, userId: string): OptionText {
+export function describeLeadOption(option: AssigneeOption, userId: string | undefined): OptionText {
   const { assigneeId, name, role, unresolvedCount } = option;
   if (assigneeId === null) return { label: 'Unassigned', description: UNASSIGN_DESCRIPTION };
   return {

@@ -2,8 +2,9 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { PlaceholderTextField } from '@/components/savedReplies/PlaceholderTextField';
 import { SavedRepliesSheet } from '@/components/savedReplies/SavedRepliesSheet';
-import { Button, Chip, SectionLabel, Sheet, TextField } from '@/components/ui';
+import { AppText, Button, IconButton, SegmentedControl, Sheet } from '@/components/ui';
 import { STATUS_DISPLAY } from '@/constants/tickets';
 import type { GroupReplyFlow } from '@/hooks/useGroupReply';
 import { useStyles } from '@/hooks/useTheme';
@@ -20,6 +21,15 @@ export function GroupReplySheet({ flow }: { flow: GroupReplyFlow }): ReactElemen
       isVisible={flow.step === 'write'}
       title={`Reply to ${formatCount(flow.tickets.length, 'ticket')}`}
       subtitle="Each requester gets a separate message"
+      headerAction={
+        <IconButton
+          icon={MessageSquareText}
+          label="Saved replies"
+          tone="accent"
+          size={32}
+          onPress={() => setIsPickerVisible(true)}
+        />
+      }
       footer={
         <>
           <Button
@@ -38,34 +48,24 @@ export function GroupReplySheet({ flow }: { flow: GroupReplyFlow }): ReactElemen
       }
       onClose={() => flow.setStep(null)}
     >
-      <TextField
+      <View style={styles.section}>
+        <AppText variant="meta" weight="600" color="textMuted">
+          Send as
+        </AppText>
+        <SegmentedControl
+          label="Send as"
+          options={flow.statuses.map((value) => ({ value, label: STATUS_DISPLAY[value].label }))}
+          value={flow.status}
+          onChange={flow.setStatus}
+        />
+      </View>
+      <PlaceholderTextField
         label="Reply to all"
-        hint="{requester}, {store}, {ticket} and {agent} are filled in for each one."
+        placeholder="Hi {requester}, …"
         value={flow.body}
         error={flow.lengthError}
-        multiline
         onChangeText={flow.setBody}
       />
-      <Chip
-        label="Saved replies"
-        icon={MessageSquareText}
-        style={styles.inlineButton}
-        onPress={() => setIsPickerVisible(true)}
-      />
-      <View style={styles.section}>
-        <SectionLabel>Send as</SectionLabel>
-        <View role="radiogroup" aria-label="Send as" style={styles.chips}>
-          {flow.statuses.map((status) => (
-            <Chip
-              key={status}
-              role="radio"
-              label={STATUS_DISPLAY[status].label}
-              isChecked={status === flow.status}
-              onPress={() => flow.setStatus(status)}
-            />
-          ))}
-        </View>
-      </View>
       <SavedRepliesSheet
         isVisible={isPickerVisible}
         onSelect={(savedBody) => flow.setBody(`${flow.body.trimEnd()}\n\n${savedBody}`.trimStart())}

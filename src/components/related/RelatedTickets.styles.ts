@@ -42,7 +42,6 @@ export const getStyles = (palette: Palette) =>
       borderRadius: RADIUS.chip,
     },
     checked: { borderColor: palette.accent, backgroundColor: palette.accent },
-    inlineButton: { alignSelf: 'flex-start' },
     secondaryButton: { flex: 1 },
     primaryButton: { flex: 2 },
   });

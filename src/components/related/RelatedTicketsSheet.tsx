@@ -5,6 +5,7 @@ import type { RelatedTicketsResponse, Ticket } from '@/api';
 import { AppText, Button, SectionLabel, Sheet } from '@/components/ui';
 import type { GroupReplyFlow } from '@/hooks/useGroupReply';
 import { useStyles } from '@/hooks/useTheme';
+import { getSelectableTickets } from '@/services/related/groupReply';
 import { formatCount } from '@/utils/text';
 
 import { getStyles } from './RelatedTickets.styles';
@@ -19,10 +20,12 @@ interface RelatedTicketsSheetProps {
 
 export function RelatedTicketsSheet({
   ticket,
-  related: { unresolved, resolved },
+  related,
   flow,
 }: RelatedTicketsSheetProps): ReactElement {
   const styles = useStyles(getStyles);
+  const { resolved } = related;
+  const unresolved = getSelectableTickets(related.unresolved, flow.recipients.slice(1));
   const selectedIds = flow.tickets.map(({ id }) => id);
   const otherCount = selectedIds.length - 1;
   const hasUnsentText = flow.body !== '';

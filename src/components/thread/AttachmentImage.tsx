@@ -1,11 +1,13 @@
 import { Image, type ImageProps, type ImageSource } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText, Icon } from '@/components/ui';
 import { useAttachmentImage } from '@/hooks/useAttachmentImage';
 import { useStyles, useTheme } from '@/hooks/useTheme';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsOnline } from '@/store/slices/connectionSlice';
 
 import { getStyles } from './AttachmentImage.styles';
 import type { ThreadAttachment } from './threadAttachment';
@@ -18,11 +20,18 @@ interface AttachmentImageProps extends Pick<ImageProps, 'contentFit' | 'allowDow
 export function AttachmentImage({ image, ...imageProps }: AttachmentImageProps): ReactElement {
   const styles = useStyles(getStyles);
   const { palette } = useTheme();
-  const { source, hasError } = useAttachmentImage(image);
+  const { source, hasError, reload } = useAttachmentImage(image);
   const [isLoaded, setIsLoaded] = useState(false);
   const [failedSource, setFailedSource] = useState<ImageSource>();
+  const isOnline = useAppSelector(selectIsOnline);
+  const isFailed = hasError || (source !== undefined && source === failedSource);
 
-  if (hasError || (source && source === failedSource)) {
+  const reloadIfFailed = useEffectEvent(() => isFailed && reload());
+  useEffect(() => {
+    if (isOnline) reloadIfFailed();
+  }, [isOnline]);
+
+  if (isFailed) {
     return (
       <View style={styles.container}>
         <Icon icon={ImageOff} size={24} />

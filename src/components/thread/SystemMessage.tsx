@@ -1,5 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import Link from 'lucide-react-native/icons/link-2';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 
 import type { Message } from '@/api';
@@ -29,7 +30,7 @@ export function SystemMessage({ message }: { message: Message }): ReactElement {
           <IconLabel icon={Link} label={label} color="accentText" weight="600" />
         </Touchable>
       ) : (
-        <IconLabel icon={History} label={label} />
+        <IconLabel icon={body.startsWith('Assigned') ? UserCheck : History} label={label} />
       )}
     </ThreadDivider>
   );

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { UnsentTextCard } from '@/components/composer/UnsentTextCard';
 import { ThreadPlaceholder } from '@/components/thread/ThreadPlaceholder';
-import { EmptyState, Screen, Skeleton, SkeletonGroup } from '@/components/ui';
+import { EmptyState, Screen, Skeleton, SkeletonGroup, StateScrollView } from '@/components/ui';
 import { RADIUS } from '@/constants/theme';
 import { useStyles } from '@/hooks/useTheme';
 import { useAppSelector } from '@/store/hooks';
@@ -15,6 +17,7 @@ import { getStyles as getHeaderStyles } from './TicketHeader.styles';
 import { TicketTopBar } from './TicketTopBar';
 
 interface MissingTicketProps {
+  ticketId: string;
   isUnavailable: boolean;
   error: unknown;
   onRetry: () => void;
@@ -36,8 +39,14 @@ function HeaderSkeleton(): ReactElement {
 }
 
 /** The screen of a ticket that is loading, failed to load, or left the user's stores. */
-export function MissingTicket({ isUnavailable, error, onRetry }: MissingTicketProps): ReactElement {
+export function MissingTicket({
+  ticketId,
+  isUnavailable,
+  error,
+  onRetry,
+}: MissingTicketProps): ReactElement {
   const styles = useStyles(getStyles);
+  const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isLoading = useAppSelector(selectIsOnline) && !error && !isUnavailable;
 
@@ -45,15 +54,18 @@ export function MissingTicket({ isUnavailable, error, onRetry }: MissingTicketPr
     <Screen style={styles.container}>
       <TicketTopBar title="Ticket" />
       {isLoading && <HeaderSkeleton />}
-      <View style={styles.body}>
+      <View style={[styles.body, { paddingBottom: insets.bottom }]}>
         {isUnavailable ? (
-          <EmptyState
-            icon={TicketX}
-            tone="neutral"
-            title="This ticket is no longer available"
-            description="It moved to a store that you don't support, or your access changed."
-            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-          />
+          <StateScrollView>
+            <EmptyState
+              icon={TicketX}
+              tone="neutral"
+              title="This ticket is no longer available"
+              description="It moved to a store that you don't support, or your access changed."
+              action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+            />
+            <UnsentTextCard ticketId={ticketId} />
+          </StateScrollView>
         ) : (
           <ThreadPlaceholder contentName="this ticket" error={error} onRetry={onRetry} />
         )}

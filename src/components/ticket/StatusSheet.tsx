@@ -8,7 +8,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 
 import type { Ticket } from '@/api';
-import { IconTile, OptionSheet } from '@/components/ui';
+import { IconTile, OptionSheet, type SheetOption } from '@/components/ui';
 import { STATUS_DISPLAY } from '@/constants/tickets';
 import { useUpdateTicket } from '@/hooks/useUpdateTicket';
 
@@ -23,17 +23,21 @@ const STATUS_DETAILS: Record<Ticket['status'], { icon: LucideIcon; description: 
   closed: { icon: Archive, description: 'Finished and filed away' },
 };
 
+export function getStatusOptions(ticket: Ticket): SheetOption<Ticket['status']>[] {
+  return ticket.allowedStatuses.map((status) => ({
+    value: status,
+    label: STATUS_DISPLAY[status].label,
+    description: STATUS_DETAILS[status].description,
+    leading: <IconTile icon={STATUS_DETAILS[status].icon} tone={STATUS_DISPLAY[status].tone} />,
+  }));
+}
+
 export function StatusSheet({ ticket, ...sheetProps }: TicketSheetProps): ReactElement {
   const updateTicket = useUpdateTicket();
   return (
     <OptionSheet
       title="Status"
-      options={ticket.allowedStatuses.map((status) => ({
-        value: status,
-        label: STATUS_DISPLAY[status].label,
-        description: STATUS_DETAILS[status].description,
-        leading: <IconTile icon={STATUS_DETAILS[status].icon} tone={STATUS_DISPLAY[status].tone} />,
-      }))}
+      options={getStatusOptions(ticket)}
       selectedValues={[ticket.status]}
       onSelect={(status) => status !== ticket.status && updateTicket(ticket.id, { status })}
       {...sheetProps}

@@ -17,7 +17,7 @@ export const getStyles = () =>
     titles: { flex: 1, alignItems: 'center' },
     trailing: { width: SIZES.touchTarget },
     waitingTime: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-    details: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.ms },
+    details: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.ms },
     skeleton: { gap: 9 },
     storeLine: {
       flexDirection: 'row',

@@ -1,4 +1,10 @@
-import type { Message, RelatedTicketsResponse, Ticket, TicketStatus } from '@/api';
+import type {
+  Message,
+  RelatedTicketsResponse,
+  Ticket,
+  TicketStatus,
+  UnresolvedRelatedTicket,
+} from '@/api';
 import { fillPlaceholders } from '@/services/savedReplies/placeholders';
 import { submitMessage } from '@/services/sending/submitMessage';
 import { groupReplyEdited } from '@/store/slices/groupReplyDraftsSlice';
@@ -31,6 +37,17 @@ export function describeRelatedTickets(related: RelatedTicketsResponse): string 
     return `${formatCount(resolved.length, 'similar ticket was', 'similar tickets were')} resolved`;
   }
   return null;
+}
+
+/** Adds the `recipients` that have left `unresolved`, so that they can still be deselected. */
+export function getSelectableTickets(
+  unresolved: UnresolvedRelatedTicket[],
+  recipients: Recipient[],
+): UnresolvedRelatedTicket[] {
+  const unlistedTickets = recipients
+    .filter(({ ticket }) => !unresolved.some((item) => item.ticket.id === ticket.id))
+    .map(({ ticket, lastSeenMessage }) => ({ ticket, newestMessage: lastSeenMessage }));
+  return [...unresolved, ...unlistedTickets];
 }
 
 export function getCommonStatuses([firstTicket, ...otherTickets]: Ticket[]): TicketStatus[] {
