@@ -9,8 +9,10 @@ from sqlalchemy import (
     TableValuedAlias,
     Text,
     column,
+    false,
     func,
     literal,
+    or_,
     select,
     true,
 )
@@ -22,10 +24,9 @@ from counterdesk.models.ticket_terms import TicketTerms
 from counterdesk.related_tickets.rules import MIN_SIMILARITY, Candidate, select_related_ids
 from counterdesk.tickets.similarity.terms import TOPIC_PREFIX
 
-MIN_SHARED_TERM_COUNT = 2
 KEY_TERM_COUNT = 6
-# Only this many of the newest tickets that have a key term are scored.
-MAX_CANDIDATE_COUNT = 1_000
+# Only this many of the newest tickets that have the key terms are scored.
+MAX_CANDIDATE_COUNT = 300
 
 
 async def find_similar_tickets(
@@ -39,7 +40,7 @@ async def find_similar_tickets(
             condition,
             Ticket.id != source.ticket_id,
             TicketTerms.is_service_request == source.is_service_request,
-            TicketTerms.terms.overlap(get_key_terms(source)),
+            build_key_term_condition(source.terms),
         )
         .order_by(Ticket.last_message_at.desc())
         .limit(MAX_CANDIDATE_COUNT)
@@ -55,12 +56,7 @@ async def find_similar_tickets(
         .join_from(candidates, candidate_term, true())
         .join(source_term, source_term.c.term == candidate_term.c.term)
         .group_by(*candidates.c)
-        .having(
-            similarity >= MIN_SIMILARITY,
-            func.count() >= MIN_SHARED_TERM_COUNT,
-            # The same equipment alone does not make the same problem.
-            func.bool_or(~candidate_term.c.term.startswith(TOPIC_PREFIX)),
-        )
+        .having(similarity >= MIN_SIMILARITY)
         .order_by(similarity.desc(), candidates.c.last_message_at.desc())
         .limit(limit)
     )
@@ -76,10 +72,25 @@ async def find_similar_tickets(
     )
 
 
-def get_key_terms(source: TicketTerms) -> list[str]:
-    """Return the terms of which a similar ticket must have one: the main topic, if there is one."""
-    topics = [term for term in source.terms if term.startswith(TOPIC_PREFIX)]
-    return topics[:1] or source.terms[:KEY_TERM_COUNT]
+def build_key_term_condition(terms: list[str]) -> ColumnElement[bool]:
+    """Require the main topic and a term that is no topic or, with no topic, two heavy terms."""
+    topics = [term for term in terms if term.startswith(TOPIC_PREFIX)]
+    other_terms = [term for term in terms if term not in topics]
+    if topics:
+        # The same equipment alone does not make the same problem.
+        return build_pair_condition(topics[0], other_terms)
+    key_terms = terms[:KEY_TERM_COUNT]
+    return or_(
+        false(),
+        *(
+            build_pair_condition(term, key_terms[index + 1 :])
+            for index, term in enumerate(key_terms[:-1])
+        ),
+    )
+
+
+def build_pair_condition(first_term: str, second_terms: list[str]) -> ColumnElement[bool]:
+    return TicketTerms.terms.contains([first_term]) & TicketTerms.terms.overlap(second_terms)
 
 
 def unnest_weights(
