@@ -8,6 +8,7 @@ from sqlalchemy import (
     ColumnElement,
     TableValuedAlias,
     Text,
+    and_,
     column,
     false,
     func,
@@ -90,7 +91,7 @@ def build_key_term_condition(terms: list[str]) -> ColumnElement[bool]:
 
 
 def build_pair_condition(first_term: str, second_terms: list[str]) -> ColumnElement[bool]:
-    return TicketTerms.terms.contains([first_term]) & TicketTerms.terms.overlap(second_terms)
+    return and_(TicketTerms.terms.contains([first_term]), TicketTerms.terms.overlap(second_terms))
 
 
 def unnest_weights(
