@@ -1,8 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { requestApi } from './http';
 import { API_URL, APP_URL } from './settings';
-import { issueTokens, type Login } from './staff';
+import { type Credentials, issueCredentials, issueTokens, type Login } from './staff';
 
 // The keys that the fakes in dev/ read.
 const API_URL_KEY = 'counterdesk.dev.apiUrl';
@@ -12,8 +11,6 @@ const PERMISSION_KEY = 'counterdesk.dev.notificationPermission';
 const BLANK_PAGE_URL = `${APP_URL}/blank`;
 const LAUNCH_TIMEOUT_MS = 60_000;
 const SWIPE_STEP_COUNT = 12;
-
-type Credentials = { password: string; oneTimeCode: string };
 
 /** One phone with the app installed. */
 export class AppDriver {
@@ -52,12 +49,8 @@ export class AppDriver {
   }
 
   /** Goes from the Sign-in screen through the hosted login, with both factors. */
-  async signIn({ email }: Login): Promise<void> {
-    const { password, oneTimeCode } = await requestApi<Credentials>(
-      'POST',
-      '/dev/e2e/credentials',
-      { json: { email } },
-    );
+  async signIn({ email }: Login, credentials?: Credentials): Promise<void> {
+    const { password, oneTimeCode } = credentials ?? (await issueCredentials({ email }));
     await this.page.getByRole('button', { name: 'Sign in' }).click();
     await this.page.locator('[name=email]').fill(email);
     await this.submitField('password', password);

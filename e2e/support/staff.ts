@@ -6,6 +6,12 @@ import type { Tokens } from '@/api/oauth';
 import { requestApi } from './http';
 
 export type Login = { email: string };
+export type Credentials = { password: string; oneTimeCode: string };
+
+/** Returns the password and an unused code. */
+export function issueCredentials({ email }: Login): Promise<Credentials> {
+  return requestApi('POST', '/dev/e2e/credentials', { json: { email } });
+}
 
 /** Starts a session without the hosted login. */
 export function issueTokens({ email }: Login): Promise<Tokens> {

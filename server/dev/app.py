@@ -14,8 +14,12 @@ from dev.state import DevState
 
 
 def create_dev_app() -> FastAPI:
+    """The factory that uvicorn calls."""
     configure_dev_logging()
-    dev_settings = DevSettings()
+    return build_dev_app(DevSettings())
+
+
+def build_dev_app(dev_settings: DevSettings) -> FastAPI:
     settings = build_settings(dev_settings)
     dev_state = DevState()
 

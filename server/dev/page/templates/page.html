@@ -24,7 +24,7 @@
       <div class="column">
         <section>
           <h2>Test logins</h2>
-          <p>The password is <code>{{ password }}</code>. Each code works once.</p>
+          <p>The password is <code id="password">{{ password }}</code>. Each code works once.</p>
           <ul>
             {% for login in logins %}
             <li class="login">

@@ -13,7 +13,8 @@ import httpx2
 
 from counterdesk.core.settings import Settings
 from dev.fakes.smtp_sink import run_smtp_sink
-from tests.system.faults.processes import START_TIMEOUT_SECONDS, ManagedProcess, find_free_port
+from tests.support.receivers import find_free_port
+from tests.system.faults.processes import START_TIMEOUT_SECONDS, ManagedProcess
 
 COUNTERDESK = Path(sys.executable).with_name("counterdesk")
 # PostgreSQL refuses to run as root.

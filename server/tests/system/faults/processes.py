@@ -2,16 +2,10 @@
 
 import os
 import signal
-import socket
 import subprocess
 import time
 
 START_TIMEOUT_SECONDS = 120
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
 
 
 class ManagedProcess:
