@@ -50,7 +50,8 @@ export function joinTexts(...texts: string[]): string {
 function keepBothTexts(local: LocalDraft, server: Draft): Partial<LocalDraft> {
   if (server.body.trim() === '') return {};
   if (local.body.trim() === '') {
-    return { body: server.body, kind: server.kind, aiAssisted: server.aiAssisted };
+    const { body, kind, aiAssisted } = server;
+    return { body, kind, aiAssisted, hasMergedText: true };
   }
   let body = joinTexts(local.body, server.body);
   if (local.body.startsWith(server.body)) body = local.body;

@@ -1,7 +1,7 @@
 import { resyncRequested, sessionEnded } from '@/store/actions';
 import { appStateChanged } from '@/store/slices/connectionSlice';
 import { selectHasUnsyncedText } from '@/store/slices/draftsSlice';
-import { buildTicket, createTestStore, fakeServer, setOnline } from '@/testing';
+import { buildTicket, createTestStore, fakeServer, receiveEvent, setOnline } from '@/testing';
 import { createComposerDriver, launchComposer, SAVE_DRAFT_ROUTE } from '@/testing/composerDriver';
 import { type MessageServer, startMessageServer } from '@/testing/fakeMessageServer';
 
@@ -134,12 +134,14 @@ it('saves over a draft that a device with a fast clock cleared', async () => {
   expect(getServerBodies()).toEqual(['Restart it']);
 });
 
-it('clears the draft on another device after the send', async () => {
+it('clears the draft on another device as soon as the sent message arrives there', async () => {
   await typeAndSave(phone, 'Restart it');
   await resyncDevice(tablet);
 
   await phone.send();
-  await resyncDevice(tablet);
+  const message = server.getStaffMessages()[0]!;
+  receiveEvent(tablet.store, { type: 'message.created', ticket: buildTicket(), message });
+  await jest.advanceTimersByTimeAsync(1);
 
   expect(tablet.getDraft().body).toBe('');
 });

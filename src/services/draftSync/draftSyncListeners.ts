@@ -1,11 +1,11 @@
-import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { createAction, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
-import { resyncRequested, sessionStarted } from '@/store/actions';
+import { resyncRequested, sessionStarted, socketEventReceived } from '@/store/actions';
 import { appStateChanged, selectIsOnline } from '@/store/slices/connectionSlice';
-import { draftEdited, selectDraft } from '@/store/slices/draftsSlice';
-import { selectIsSignedIn } from '@/store/slices/sessionSlice';
+import { draftEdited, selectDraft, selectHasDraft } from '@/store/slices/draftsSlice';
+import { selectCurrentUser, selectIsSignedIn } from '@/store/slices/sessionSlice';
 import { draftSubmitted, messageMovedToDraft } from '@/store/slices/unsentMessagesSlice';
-import type { AppStartListening, AppThunk } from '@/store/types';
+import type { AppStartListening, AppThunk, RootState } from '@/store/types';
 
 import { pullDrafts, pushDraft, pushDrafts } from './draftRequests';
 
@@ -15,6 +15,14 @@ export const AUTOSAVE_DELAY_MS = 800;
 export const draftSyncRequested = createAction('drafts/syncRequested');
 
 const isDraftEdit = isAnyOf(draftEdited, draftSubmitted, messageMovedToDraft);
+const isSyncTrigger = isAnyOf(sessionStarted, resyncRequested, draftSyncRequested);
+
+/** The user may have sent this draft from another device, and it must not stay here to send. */
+function isOwnMessageOnDraft(action: UnknownAction, state: RootState): boolean {
+  if (!socketEventReceived.match(action) || action.payload.type !== 'message.created') return false;
+  const { authorId, ticketId } = action.payload.message;
+  return authorId === selectCurrentUser(state)?.id && selectHasDraft(state, ticketId);
+}
 
 export function addDraftSyncListeners(startAppListening: AppStartListening): void {
   // Tasks run one at a time, because a list that was read before a save would undo that save.
@@ -46,7 +54,7 @@ export function addDraftSyncListeners(startAppListening: AppStartListening): voi
   });
 
   startAppListening({
-    matcher: isAnyOf(sessionStarted, resyncRequested, draftSyncRequested),
+    predicate: (action, state) => isSyncTrigger(action) || isOwnMessageOnDraft(action, state),
     effect: async (_action, { dispatch }) => {
       await dispatch(enqueue(pullDrafts()));
       await dispatch(enqueue(pushDrafts()));
