@@ -1,9 +1,10 @@
 import { Appearance, BackHandler } from 'react-native';
 
-// A phone draws no focus outline around a text input; the app's own border shows the focus.
+// On a phone a text input has no focus outline, and a multiline one grows with its text.
 const PREVIEW_CSS = `
   body * { font-family: Inter, sans-serif !important; }
   input, textarea { outline: none; }
+  textarea { field-sizing: content; }
 `;
 
 /** Fills in what react-native-web lacks, so that src/ needs no browser branch. */

@@ -7,6 +7,9 @@ import type { FilterCriterion } from '@/services/inbox/filterLabels';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { filterChanged, filterCleared, selectSort, sortChanged } from '@/store/slices/filterSlice';
 
+// Keeps the remove icon of a long store name on screen.
+const MAX_CHIP_WIDTH = 240;
+
 export function ActiveFilterChips({
   criteria,
 }: {
@@ -37,6 +40,7 @@ export function ActiveFilterChips({
           label={label}
           aria-label={`Remove filter: ${label}`}
           trailingIcon={X}
+          style={{ maxWidth: MAX_CHIP_WIDTH }}
           onPress={() => dispatch(filterChanged(remainingFilter))}
         />
       ))}

@@ -17,15 +17,4 @@ export const getStyles = (palette: Palette) =>
     selectedRow: { backgroundColor: palette.accentTint },
     disabled: { opacity: 0.5 },
     texts: { flex: 1 },
-    mark: {
-      width: 24,
-      height: 24,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderWidth: 2,
-      borderColor: palette.borderStrong,
-    },
-    radio: { borderRadius: RADIUS.pill },
-    checkbox: { borderRadius: RADIUS.chip },
-    selectedMark: { borderColor: palette.accent, backgroundColor: palette.accent },
   });

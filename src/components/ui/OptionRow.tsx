@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,8 +5,8 @@ import { useStyles } from '@/hooks/useTheme';
 import { playLightHaptic } from '@/utils/haptics';
 
 import { AppText } from './AppText';
-import { Icon } from './Icon';
 import { getStyles } from './OptionRow.styles';
+import { SelectionMark } from './SelectionMark';
 import { Touchable } from './Touchable';
 
 interface OptionRowProps {
@@ -55,11 +54,7 @@ export function OptionRow({
           </AppText>
         ) : null}
       </View>
-      {isSelectable && (
-        <View style={[styles.mark, styles[role], isSelected && styles.selectedMark]}>
-          {isSelected && <Icon icon={Check} color="onAccent" size={15} strokeWidth={3} />}
-        </View>
-      )}
+      {isSelectable && <SelectionMark role={role} isSelected={isSelected} />}
     </Touchable>
   );
 }

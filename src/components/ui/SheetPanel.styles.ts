@@ -12,6 +12,7 @@ export const getStyles = (palette: Palette) =>
       borderTopLeftRadius: RADIUS.sheet,
       borderTopRightRadius: RADIUS.sheet,
       backgroundColor: palette.surface,
+      boxShadow: `0 -1px 0 ${palette.border}`,
     },
     fullHeight: { flexGrow: 1 },
     handle: {

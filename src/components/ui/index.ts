@@ -23,6 +23,7 @@ export { ScreenHeader } from './ScreenHeader';
 export { SearchField } from './SearchField';
 export { SectionLabel } from './SectionLabel';
 export { SegmentedControl } from './SegmentedControl';
+export { SelectionMark } from './SelectionMark';
 export { SettingsGroup } from './SettingsGroup';
 export { SettingsRow, SettingsSwitchRow } from './SettingsRow';
 export { Sheet } from './Sheet';
