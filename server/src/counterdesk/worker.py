@@ -80,6 +80,7 @@ def create_worker_app(redis_url: str) -> Celery:
             "socket_connect_timeout": REDIS_SOCKET_TIMEOUT_SECONDS,
             "socket_keepalive": True,
         },
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
         worker_redirect_stdouts=False,

@@ -12,7 +12,7 @@ from counterdesk.core.context import AppContext
 from counterdesk.core.outbox import OutboxHandler
 from counterdesk.core.settings import Settings
 from counterdesk.delivery.errors import DeliveryError
-from counterdesk.delivery.outgoing_reply import OutgoingReply, load_outgoing_reply
+from counterdesk.delivery.outgoing_reply import OutgoingReply, open_outgoing_reply
 from counterdesk.delivery.rules import get_retry_delay
 from counterdesk.delivery.smtp import send_by_mail
 from counterdesk.delivery.webhook import send_by_webhook
@@ -60,7 +60,8 @@ async def attempt_delivery(
     message: Message,
 ) -> DeliveryError | None:
     try:
-        await send_reply(settings, await load_outgoing_reply(settings, session, entry, message))
+        async with open_outgoing_reply(settings, session, entry, message) as reply:
+            await send_reply(settings, reply)
     except DeliveryError as error:
         return error
     except SQLAlchemyError:

@@ -1,10 +1,14 @@
 """All that may leave with a staff reply. Both channels send from this and nothing else."""
 
+import asyncio
+from collections.abc import AsyncIterator, Sequence
+from contextlib import asynccontextmanager, nullcontext
 from dataclasses import dataclass
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from counterdesk.attachments.rules import MEGABYTE
 from counterdesk.attachments.storage import read_attachment_file
 from counterdesk.core.reply_message_ids import format_reply_message_id
 from counterdesk.core.settings import Settings
@@ -14,6 +18,10 @@ from counterdesk.models.message import AuthorType, Message, MessageKind
 from counterdesk.models.outbox import OutboxEntry
 from counterdesk.models.store import Store
 from counterdesk.models.ticket import Ticket
+
+LARGE_REPLY_BYTES = 5 * MEGABYTE
+# Encoding and sending take about eight times the files' size, so large replies go one at a time.
+large_reply_lock = asyncio.Lock()
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -34,25 +42,27 @@ class OutgoingReply:
     references: list[str]
 
 
-async def load_outgoing_reply(
+@asynccontextmanager
+async def open_outgoing_reply(
     settings: Settings, session: AsyncSession, entry: OutboxEntry, message: Message
-) -> OutgoingReply:
-    return OutgoingReply(
-        message=message,
-        ticket=await session.get_one(Ticket, message.ticket_id),
-        origin_store=await session.get_one(Store, entry.origin_store_id),
-        recipient=entry.recipient,
-        files=await load_files(settings, session, message),
-        references=await load_references(settings, session, message),
-    )
-
-
-async def load_files(
-    settings: Settings, session: AsyncSession, message: Message
-) -> list[OutgoingFile]:
-    attachments = await session.scalars(
+) -> AsyncIterator[OutgoingReply]:
+    result = await session.scalars(
         select(Attachment).where(Attachment.message_id == message.id).order_by(Attachment.position)
     )
+    attachments = result.all()
+    is_large = sum(attachment.size_bytes for attachment in attachments) > LARGE_REPLY_BYTES
+    async with large_reply_lock if is_large else nullcontext():
+        yield OutgoingReply(
+            message=message,
+            ticket=await session.get_one(Ticket, message.ticket_id),
+            origin_store=await session.get_one(Store, entry.origin_store_id),
+            recipient=entry.recipient,
+            files=await read_files(settings, attachments),
+            references=await load_references(settings, session, message),
+        )
+
+
+async def read_files(settings: Settings, attachments: Sequence[Attachment]) -> list[OutgoingFile]:
     try:
         return [
             OutgoingFile(
