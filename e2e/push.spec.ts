@@ -7,7 +7,9 @@ const SUBJECT = 'Receipt printer is offline';
 const getTicketNumber = (page: Page) => page.getByText('#1', { exact: true });
 
 async function launchAndRegister(app: AppDriver, agent: TestStaff) {
-  await Promise.all([app.page.waitForResponse('**/me/device'), app.launchSignedIn(agent)]);
+  // The launch has its own, longer timeout.
+  const registration = app.page.waitForResponse('**/me/device', { timeout: 0 });
+  await Promise.all([registration, app.launchSignedIn(agent)]);
 }
 
 test('acceptance 3: a push arrives in the background, and its tap opens the ticket', async ({
