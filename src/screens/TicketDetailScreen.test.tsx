@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { buildTicket, createTestStore, fakeServer, setOnline } from '@/testing';
 import {
@@ -10,7 +11,10 @@ import {
 
 jest.useFakeTimers();
 
-beforeEach(() => serveTicket());
+beforeEach(() => {
+  serveTicket();
+  jest.mocked(useKeyboardState).mockReturnValue(false);
+});
 
 it('shows a skeleton while the ticket loads', async () => {
   fakeServer.respond('GET /tickets/ticket-1', () => new Promise(() => {}));
@@ -65,4 +69,13 @@ it('replaces a removed ticket with a notice', async () => {
 
   expect(screen.getByText('This ticket is no longer available')).toBeOnTheScreen();
   expect(screen.queryByText('It shows a red light.')).toBeNull();
+});
+
+it('collapses the header to the subject while the keyboard is open', async () => {
+  jest.mocked(useKeyboardState).mockReturnValue(true);
+
+  await renderTicketDetail();
+
+  expect(screen.getByText('Printer is offline')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Status: Open' })).toBeNull();
 });

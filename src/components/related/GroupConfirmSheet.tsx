@@ -57,7 +57,7 @@ export function GroupConfirmSheet({ flow }: { flow: GroupReplyFlow }): ReactElem
       )}
       {firstTicket && (
         <View style={styles.section}>
-          <SectionLabel>{`As ${firstTicket.requesterName} will read it`}</SectionLabel>
+          <SectionLabel>{`Preview for #${firstTicket.number}`}</SectionLabel>
           <View style={styles.preview}>
             <MessageText text={flow.getFilledBody(firstTicket)} />
           </View>
@@ -70,7 +70,7 @@ export function GroupConfirmSheet({ flow }: { flow: GroupReplyFlow }): ReactElem
             <View key={ticket.id} accessible style={styles.listItem}>
               <TicketSummary
                 ticket={ticket}
-                description={`${ticket.requesterName} · ${ticket.requesterContact}`}
+                description={`${ticket.requesterName}\n${ticket.requesterContact}`}
               />
             </View>
           ))}

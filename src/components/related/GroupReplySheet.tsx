@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { PlaceholderTextField } from '@/components/savedReplies/PlaceholderTextField';
 import { SavedRepliesSheet } from '@/components/savedReplies/SavedRepliesSheet';
-import { AppText, Button, IconButton, SegmentedControl, Sheet } from '@/components/ui';
+import { AppText, Button, Chip, IconButton, Sheet } from '@/components/ui';
 import { STATUS_DISPLAY } from '@/constants/tickets';
 import type { GroupReplyFlow } from '@/hooks/useGroupReply';
 import { useStyles } from '@/hooks/useTheme';
@@ -20,7 +20,7 @@ export function GroupReplySheet({ flow }: { flow: GroupReplyFlow }): ReactElemen
     <Sheet
       isVisible={flow.step === 'write'}
       title={`Reply to ${formatCount(flow.tickets.length, 'ticket')}`}
-      subtitle="Each requester gets a separate message"
+      subtitle="Sent separately to each"
       headerAction={
         <IconButton
           icon={MessageSquareText}
@@ -52,12 +52,17 @@ export function GroupReplySheet({ flow }: { flow: GroupReplyFlow }): ReactElemen
         <AppText variant="meta" weight="600" color="textMuted">
           Send as
         </AppText>
-        <SegmentedControl
-          label="Send as"
-          options={flow.statuses.map((value) => ({ value, label: STATUS_DISPLAY[value].label }))}
-          value={flow.status}
-          onChange={flow.setStatus}
-        />
+        <View role="radiogroup" aria-label="Send as" style={styles.chips}>
+          {flow.statuses.map((status) => (
+            <Chip
+              key={status}
+              role="radio"
+              label={STATUS_DISPLAY[status].label}
+              isChecked={status === flow.status}
+              onPress={() => flow.setStatus(status)}
+            />
+          ))}
+        </View>
       </View>
       <PlaceholderTextField
         label="Reply to all"

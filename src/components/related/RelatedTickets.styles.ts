@@ -32,16 +32,6 @@ export const getStyles = (palette: Palette) =>
       borderRadius: RADIUS.card,
       backgroundColor: palette.surfaceMuted,
     },
-    checkbox: {
-      width: 24,
-      height: 24,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderWidth: 2,
-      borderColor: palette.borderStrong,
-      borderRadius: RADIUS.chip,
-    },
-    checked: { borderColor: palette.accent, backgroundColor: palette.accent },
     secondaryButton: { flex: 1 },
     primaryButton: { flex: 2 },
   });

@@ -26,7 +26,7 @@ export function TicketSummary({
         <AppText weight="600" numberOfLines={2}>
           {ticket.storeName}
         </AppText>
-        <AppText variant="meta" color="textMuted" numberOfLines={2}>
+        <AppText variant="meta" color="textMuted">
           {description}
         </AppText>
       </View>

@@ -1,9 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { UnresolvedRelatedTicket } from '@/api';
-import { Icon, Touchable } from '@/components/ui';
+import { SelectionMark, Touchable } from '@/components/ui';
 import { useStyles } from '@/hooks/useTheme';
 import { playLightHaptic } from '@/utils/haptics';
 
@@ -38,11 +36,7 @@ export function UnresolvedTicketRow({
     >
       <TicketSummary
         ticket={ticket}
-        trailing={
-          <View style={[styles.checkbox, isSelected && styles.checked]}>
-            {isSelected && <Icon icon={Check} color="onAccent" size={15} strokeWidth={3} />}
-          </View>
-        }
+        trailing={<SelectionMark role="checkbox" isSelected={isSelected} />}
       />
       <MessageExcerpt
         message={newestMessage}

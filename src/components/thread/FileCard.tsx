@@ -20,9 +20,7 @@ interface FileSummaryProps {
 function FileSummary({ file, isOpening }: FileSummaryProps): ReactElement {
   const styles = useStyles(getStyles);
   const isDamaged = isDamagedAttachment(file);
-  const description = isDamaged
-    ? 'Damaged. See the original mail.'
-    : formatFileSize(file.sizeBytes);
+  const description = isDamaged ? 'Damaged: see original mail' : formatFileSize(file.sizeBytes);
   return (
     <View style={styles.summary}>
       <IconTile icon={isDamaged ? FileX : FileText} tone={isDamaged ? 'warning' : 'accent'} />

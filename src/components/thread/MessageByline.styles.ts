@@ -12,6 +12,7 @@ export const getStyles = () =>
       paddingHorizontal: SPACING.xs,
     },
     author: { flexShrink: 1 },
+    time: { flexShrink: 0 },
     noteByline: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -30,7 +30,7 @@ export function MessageByline({ message }: { message: BubbleMessage }): ReactEle
       <AppText variant="chip" numberOfLines={1} style={styles.author}>
         {authorName}
       </AppText>
-      <AppText variant="caption" color="textMuted">
+      <AppText variant="caption" color="textMuted" style={styles.time}>
         {formatClockTime(message.createdAt)}
       </AppText>
       {message.isAutoReply && <IconLabel icon={Bot} label="Auto-reply" />}

@@ -110,6 +110,6 @@ it('explains a damaged photo instead of offering it', async () => {
 
   await renderMessage({ attachments: [photo] });
 
-  expect(screen.getByText('Damaged. See the original mail.')).toBeOnTheScreen();
+  expect(screen.getByText('Damaged: see original mail')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /till\.jpg/ })).toBeNull();
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Ticket } from '@/api';
 import { Avatar, Icon } from '@/components/ui';
@@ -12,6 +12,8 @@ import { selectCurrentUser } from '@/store/slices/sessionSlice';
 import { PickerButton } from './PickerButton';
 import { getStyles } from './TicketHeader.styles';
 
+const MIN_WIDTH_FOR_ASSIGNEE_NAME = 360;
+
 export type PickerName = 'status' | 'priority' | 'assignee';
 
 interface HeaderPickersProps {
@@ -23,11 +25,13 @@ interface HeaderPickersProps {
 export function HeaderPickers({ ticket, disabled, onOpen }: HeaderPickersProps): ReactElement {
   const styles = useStyles(getStyles);
   const isOwnTicket = useAppSelector(selectCurrentUser)?.id === ticket.assigneeId;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ASSIGNEE_NAME;
   const status = STATUS_DISPLAY[ticket.status];
   const priority = PRIORITY_DISPLAY[ticket.priority];
 
   return (
-    <View style={styles.pickers}>
+    <View style={[styles.pickers, isNarrow && styles.wrapping]}>
       <PickerButton
         fieldName="Status"
         value={status.label}
@@ -46,6 +50,7 @@ export function HeaderPickers({ ticket, disabled, onOpen }: HeaderPickersProps):
       <PickerButton
         fieldName="Assignee"
         value={ticket.assigneeName ?? 'Unassigned'}
+        isValueHidden={isNarrow}
         tone="neutral"
         leading={
           <Avatar name={ticket.assigneeName} size={24} tone={isOwnTicket ? 'solid' : undefined} />

@@ -11,6 +11,7 @@ import { getStyles, MAX_HEADER_FONT_SCALE, PICKER_HIT_SLOP } from './TicketHeade
 interface PickerButtonProps {
   fieldName: string;
   value: string;
+  isValueHidden?: boolean;
   tone: Tone;
   leading?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -21,6 +22,7 @@ interface PickerButtonProps {
 export function PickerButton({
   fieldName,
   value,
+  isValueHidden,
   tone,
   leading,
   style,
@@ -40,16 +42,18 @@ export function PickerButton({
       onPress={onPress}
     >
       {leading}
-      <AppText
-        variant="meta"
-        weight="600"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        style={styles.shrinkable}
-      >
-        {value}
-      </AppText>
+      {!isValueHidden && (
+        <AppText
+          variant="meta"
+          weight="600"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.shrinkable}
+        >
+          {value}
+        </AppText>
+      )}
       {!disabled && <Icon icon={ChevronDown} color={color} size={15} />}
     </Touchable>
   );

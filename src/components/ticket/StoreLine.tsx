@@ -8,6 +8,12 @@ import { useStyles } from '@/hooks/useTheme';
 
 import { getStyles, MAX_HEADER_FONT_SCALE, STORE_LINE_HIT_SLOP } from './TicketHeader.styles';
 
+const TEXT_PROPS = {
+  variant: 'meta',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE,
+} as const;
+
 interface StoreLineProps {
   ticket: Ticket;
   onPress: () => void;
@@ -24,17 +30,11 @@ export function StoreLine({ ticket, onPress }: StoreLineProps): ReactElement {
       onPress={onPress}
     >
       <Icon icon={Store} size={14} />
-      <AppText
-        variant="meta"
-        color="textMuted"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        style={styles.shrinkable}
-      >
-        <AppText variant="meta" weight="600" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-          {ticket.storeName}
-        </AppText>
-        {` · ${requester}`}
+      <AppText weight="600" style={styles.storeName} {...TEXT_PROPS}>
+        {ticket.storeName}
+      </AppText>
+      <AppText color="textMuted" style={styles.shrinkable} {...TEXT_PROPS}>
+        · {requester}
       </AppText>
       <Icon icon={ChevronRight} size={14} />
     </Touchable>

@@ -22,12 +22,14 @@ export const getStyles = () =>
     storeLine: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 6,
+      gap: 5,
       paddingTop: 2,
       paddingBottom: 10,
     },
+    storeName: { flexShrink: 0, maxWidth: '55%' },
     shrinkable: { flexShrink: 1 },
     pickers: { flexDirection: 'row', gap: SPACING.sm },
+    wrapping: { flexWrap: 'wrap' },
     picker: {
       flexDirection: 'row',
       alignItems: 'center',

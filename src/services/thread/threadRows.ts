@@ -36,6 +36,12 @@ function findFirstUnreadIndex({ messages, userId, lastReadAt }: ThreadContent): 
   );
 }
 
+/** A sent message keeps the row of its unsent form, to which the scroll position is anchored. */
+function getRowKey({ id, clientMessageId }: Message, unsentMessages: UnsentMessage[]): string {
+  const hasUnsentEdit = unsentMessages.some((unsent) => unsent.clientMessageId === clientMessageId);
+  return clientMessageId === null || hasUnsentEdit ? id : clientMessageId;
+}
+
 /** Returns the rows of a thread, oldest first. */
 export function buildThreadRows(content: ThreadContent): ThreadRow[] {
   const firstUnreadIndex = findFirstUnreadIndex(content);
@@ -50,10 +56,10 @@ export function buildThreadRows(content: ThreadContent): ThreadRow[] {
     if (previousMessage && index === firstUnreadIndex) {
       rows.push({ type: 'unreadMarker', key: 'unread-marker' });
     }
-    rows.push({ type: 'message', key: id, message });
+    rows.push({ type: 'message', key: getRowKey(message, content.unsentMessages), message });
   });
   for (const message of content.unsentMessages) {
-    rows.push({ type: 'unsentMessage', key: `unsent-${message.clientMessageId}`, message });
+    rows.push({ type: 'unsentMessage', key: message.clientMessageId, message });
   }
   return rows;
 }
