@@ -1,4 +1,5 @@
 import { api } from '@/api';
+import { sessionStarted } from '@/store/actions';
 import type { AppStore } from '@/store/createAppStore';
 import { selectThreadMessages } from '@/store/slices/threadsSlice';
 import { selectStoredTickets } from '@/store/slices/ticketsSlice';
@@ -36,4 +37,14 @@ it('drops the thread of a removed ticket', async () => {
   receiveEvent(store, { type: 'ticket.removed', ticketId: 'ticket-1' });
 
   expect(selectThreadMessages(store.getState(), 'ticket-1')).toEqual([]);
+});
+
+it('drops at launch a thread whose ticket is no longer stored', async () => {
+  const items = [buildMessage({ ticketId: 'ticket-3' })];
+  fakeServer.respond('GET /tickets/ticket-3/messages', { items, nextCursor: null });
+  await store.dispatch(api.endpoints.listMessages.initiate({ ticketId: 'ticket-3' }));
+
+  store.dispatch(sessionStarted());
+
+  expect(selectThreadMessages(store.getState(), 'ticket-3')).toEqual([]);
 });

@@ -1,7 +1,8 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { api, getProblem } from '@/api';
-import { socketEventReceived, ticketsEvicted } from '@/store/actions';
+import { sessionStarted, socketEventReceived, ticketsEvicted } from '@/store/actions';
+import { selectThreadTicketIds, threadsRemoved } from '@/store/slices/threadsSlice';
 import { selectStoredTickets } from '@/store/slices/ticketsSlice';
 import type { AppStartListening } from '@/store/types';
 
@@ -28,6 +29,15 @@ export function addEvictionListeners(startAppListening: AppStartListening): void
       if (getProblem(action.payload)?.code === 'not_found') {
         dispatch(ticketsEvicted([action.meta.arg.originalArgs.ticketId]));
       }
+    },
+  });
+
+  // A stored thread can outlast its ticket, which alone names the store that access depends on.
+  startAppListening({
+    actionCreator: sessionStarted,
+    effect: (_action, { dispatch, getState }) => {
+      const tickets = selectStoredTickets(getState());
+      dispatch(threadsRemoved(selectThreadTicketIds(getState()).filter((id) => !(id in tickets))));
     },
   });
 

@@ -1,4 +1,4 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import { api, type Message } from '@/api';
 
@@ -22,19 +22,21 @@ function addMessage(state: ThreadsState, message: Message): void {
   if (thread) thread.messages = mergeMessages(thread.messages, [message]);
 }
 
+function removeThreads(state: ThreadsState, { payload: ticketIds }: PayloadAction<string[]>): void {
+  for (const ticketId of ticketIds) delete state.byTicketId[ticketId];
+  state.recentIds = state.recentIds.filter((ticketId) => ticketId in state.byTicketId);
+}
+
 export const threadsSlice = createSlice({
   name: 'threads',
   initialState,
-  reducers: {},
+  reducers: { threadsRemoved: removeThreads },
   extraReducers: (builder) => {
     builder
       .addCase(socketEventReceived, (state, { payload: event }) => {
         if ('message' in event) addMessage(state, event.message);
       })
-      .addCase(ticketsEvicted, (state, { payload: ticketIds }) => {
-        for (const ticketId of ticketIds) delete state.byTicketId[ticketId];
-        state.recentIds = state.recentIds.filter((ticketId) => ticketId in state.byTicketId);
-      })
+      .addCase(ticketsEvicted, removeThreads)
       .addMatcher(listMessages.matchPending, (state, { meta }) => {
         const { ticketId } = meta.arg.originalArgs;
         state.byTicketId[ticketId] ??= { ...EMPTY_THREAD };
@@ -54,10 +56,12 @@ export const threadsSlice = createSlice({
       );
   },
   selectors: {
+    selectThreadTicketIds: (state) => state.recentIds,
     selectThread: (state, ticketId: string) => state.byTicketId[ticketId] ?? EMPTY_THREAD,
     selectThreadMessages: (state, ticketId: string) =>
       (state.byTicketId[ticketId] ?? EMPTY_THREAD).messages,
   },
 });
 
-export const { selectThread, selectThreadMessages } = threadsSlice.selectors;
+export const { threadsRemoved } = threadsSlice.actions;
+export const { selectThread, selectThreadMessages, selectThreadTicketIds } = threadsSlice.selectors;
