@@ -28,7 +28,7 @@ export default defineConfig({
     : {
         command: `expo export --platform web -- dev && expo serve dev --port ${EXPORT_PORT}`,
         url: APP_URL,
-        timeout: 600_000,
+        timeout: 900_000,
         env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       },
 });
