@@ -88,6 +88,6 @@ it('shows a team reply to an agent without an editor', async () => {
 
   await pressByRole(/^Greeting/);
 
-  expect(await screen.findByText('Only team leads can change team replies.')).toBeOnTheScreen();
+  expect(await screen.findByText('Only leads can change it.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });

@@ -13,6 +13,8 @@ export type LocalDraft = DraftContent &
     clientMessageId: string | null;
     /** True from a conflict with another device until the next edit. */
     hasMergedText: boolean;
+    /** The text that the server stopped listing, as it also does when access to the ticket ends. */
+    unlistedBody: string;
     updatedAtMs: number;
     /** The newest version known to be on the server, or 0. */
     syncedAtMs: number;
@@ -29,6 +31,7 @@ export const EMPTY_DRAFT: LocalDraft = {
   attachments: [],
   clientMessageId: null,
   hasMergedText: false,
+  unlistedBody: '',
   updatedAtMs: 0,
   syncedAtMs: 0,
   unconfirmedVersionsMs: [],

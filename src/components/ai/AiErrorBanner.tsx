@@ -27,6 +27,8 @@ export function AiErrorBanner({
     if (hasDraftChanged) onDismiss();
   }, [hasDraftChanged, onDismiss]);
 
+  // A failure with a stated cause, such as the hourly limit, would only repeat.
+  const canRetry = canRequest[request.mode] && !request.errorDescription;
   const retryAction = { label: 'Retry', onPress: () => onRetry(request.mode) };
   return (
     <Banner
@@ -34,7 +36,7 @@ export function AiErrorBanner({
       tone="danger"
       title="Couldn't generate a draft"
       description={request.errorDescription}
-      action={canRequest[request.mode] ? retryAction : undefined}
+      action={canRetry ? retryAction : undefined}
     />
   );
 }

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Ticket } from '@/api';
+import { getStatusOptions } from '@/components/ticket/StatusSheet';
 import { AppText, Icon, IconTile, OptionRow, OptionSheet, Touchable } from '@/components/ui';
 import { STATUS_DISPLAY } from '@/constants/tickets';
 import { useStyles } from '@/hooks/useTheme';
@@ -45,10 +46,7 @@ export function SendAsPicker({ ticket, options, onChange }: SendAsPickerProps): 
         isVisible={isOpen}
         title="Send as"
         subtitle="The ticket's status after your reply"
-        options={ticket.allowedStatuses.map((value) => ({
-          value,
-          label: STATUS_DISPLAY[value].label,
-        }))}
+        options={getStatusOptions(ticket)}
         selectedValues={[status]}
         onSelect={(value) => onChange({ status: value })}
         onClose={() => setIsOpen(false)}

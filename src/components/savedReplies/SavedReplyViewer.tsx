@@ -17,11 +17,12 @@ export function SavedReplyViewer({ reply, onClosed }: SavedReplyViewerProps): Re
     <Sheet
       isVisible={isVisible}
       icon={Users}
-      title={reply.title}
-      subtitle="Only team leads can change team replies."
+      title="Team reply"
+      subtitle="Only leads can change it."
       onClose={() => setIsVisible(false)}
       onHidden={onClosed}
     >
+      <AppText variant="rowTitle">{reply.title}</AppText>
       <AppText variant="input" selectable>
         {reply.body}
       </AppText>

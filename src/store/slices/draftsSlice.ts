@@ -42,6 +42,7 @@ function editDraft(
     ...changes,
     aiAssisted: aiAssisted && body.trim() !== '',
     hasMergedText: false,
+    unlistedBody: '',
     updatedAtMs: Math.max(nowMs, updatedAtMs + 1),
   });
 }
@@ -124,8 +125,9 @@ export const draftsSlice = createSlice({
         // The list leaves out the drafts that were sent or cleared on another device.
         const listedIds = new Set(items.map((item) => item.ticketId));
         for (const [ticketId, draft] of Object.entries(state)) {
-          if (listedIds.has(ticketId) || !isDraftSynced(draft)) continue;
-          Object.assign(draft, { body: '', aiAssisted: false, hasMergedText: false });
+          if (listedIds.has(ticketId) || !isDraftSynced(draft) || draft.body === '') continue;
+          const changes = { body: '', aiAssisted: false, hasMergedText: false };
+          updateDraft(state, ticketId, { ...changes, unlistedBody: draft.body });
         }
       });
   },
