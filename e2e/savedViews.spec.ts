@@ -100,3 +100,13 @@ test('a view of a revoked store opens empty instead of widening', async ({
   await expect(page.getByText('No tickets match these filters')).toBeVisible();
   await expect(getRow(page, 'Urgent in A')).toBeHidden();
 });
+
+test('dragging the filter sheet down closes it', async ({ page, app }) => {
+  await app.launchSignedIn(user);
+  await chooseUrgentInStoreA(page);
+
+  await app.swipe(page.getByRole('heading', { name: 'Filter tickets' }), 0, 200);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getAllRows(page)).toHaveCount(3);
+});

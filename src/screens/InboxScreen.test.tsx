@@ -3,7 +3,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { navigationRef } from '@/navigation/navigationRef';
 import { ticketsEvicted } from '@/store/actions';
 import { fakeServer, launchTestStore, setOnline } from '@/testing';
-import { advanceTime, buildRow, getRow, renderInbox, serveTickets } from '@/testing/inbox';
+import { advanceTime } from '@/testing/fakeTimers';
+import { buildRow, getRow, renderInbox, serveTickets } from '@/testing/inbox';
 
 jest.useFakeTimers();
 

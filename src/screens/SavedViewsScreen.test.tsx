@@ -5,7 +5,8 @@ import type { SavedView } from '@/api';
 import { EMPTY_FILTER } from '@/services/inbox/ticketFilter';
 import { selectAppliedViewId, selectFilter } from '@/store/slices/filterSlice';
 import { fakeServer, renderWithStore, setOnline } from '@/testing';
-import { advanceTime, buildSavedView } from '@/testing/inbox';
+import { advanceTime } from '@/testing/fakeTimers';
+import { buildSavedView } from '@/testing/inbox';
 
 import { SavedViewsScreen } from './SavedViewsScreen';
 

@@ -9,6 +9,7 @@ import type { AppStore } from '@/store/createAppStore';
 
 import { buildTicketListItem } from './factories';
 import { fakeServer } from './fakeServer';
+import { advanceTime } from './fakeTimers';
 import { renderWithStore } from './renderWithStore';
 import { receiveEvent } from './testStore';
 
@@ -51,10 +52,6 @@ export function getListedNumbers(): number[] {
     .getAllByText(/^Subject \d+$/)
     .sort((a, b) => getCellIndex(a) - getCellIndex(b))
     .map((subject) => parseInt(String(subject.children[0]).replace('Subject ', '')));
-}
-
-export function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 export function receiveTicket(store: AppStore, ticket: Ticket) {

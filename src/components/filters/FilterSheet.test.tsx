@@ -4,13 +4,14 @@ import { Button } from '@/components/ui';
 import type { DateTimePickerProps } from '@/services/adapters/dateTimePicker';
 import { selectAppliedViewId } from '@/store/slices/filterSlice';
 import { buildUser, fakeServer, launchTestStore } from '@/testing';
-import { advanceTime, buildSavedView, getLastListQuery, renderInbox } from '@/testing/inbox';
+import { finishSheetAnimations } from '@/testing/fakeTimers';
+import { buildSavedView, getLastListQuery, renderInbox } from '@/testing/inbox';
 
 jest.useFakeTimers();
 
 async function press(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(400);
+  await userEvent.press(screen.getByRole(role, { name }));
+  await finishSheetAnimations();
 }
 
 async function openFilter(options?: Parameters<typeof renderInbox>[0]) {
@@ -21,7 +22,7 @@ async function openFilter(options?: Parameters<typeof renderInbox>[0]) {
 
 async function saveAsView(name: string) {
   await press('button', 'Save as view');
-  await userEvent.type(await screen.findByLabelText('Name'), name);
+  await userEvent.type(screen.getByLabelText('Name'), name);
   await press('button', 'Save');
 }
 

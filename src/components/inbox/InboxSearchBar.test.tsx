@@ -1,13 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { fakeServer } from '@/testing';
-import {
-  advanceTime,
-  buildRow,
-  getLastListQuery,
-  renderInbox,
-  serveTickets,
-} from '@/testing/inbox';
+import { advanceTime } from '@/testing/fakeTimers';
+import { buildRow, getLastListQuery, renderInbox, serveTickets } from '@/testing/inbox';
 
 jest.useFakeTimers();
 

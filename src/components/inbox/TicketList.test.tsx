@@ -4,8 +4,8 @@ import { RELOAD_THROTTLE_MS } from '@/hooks/useTicketList';
 import { describeTicketRow } from '@/services/inbox/rowText';
 import { resyncRequested } from '@/store/actions';
 import { fakeServer } from '@/testing';
+import { advanceTime } from '@/testing/fakeTimers';
 import {
-  advanceTime,
   buildRow,
   getListedNumbers,
   getRow,

@@ -1,8 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { TicketListItem } from '@/api';
-import { renderWithStore } from '@/testing';
-import { advanceTime, buildRow } from '@/testing/inbox';
+import { submitMessage } from '@/services/sending/submitMessage';
+import { draftEdited } from '@/store/slices/draftsSlice';
+import { fakeServer, renderWithStore } from '@/testing';
+import { advanceTime } from '@/testing/fakeTimers';
+import { buildRow } from '@/testing/inbox';
 
 import { TicketRow } from './TicketRow';
 
@@ -56,6 +59,25 @@ it('marks a reply that was not delivered', async () => {
   await renderRow({ hasFailedDelivery: true });
 
   expect(screen.getByText('Not delivered · It shows a red light.')).toBeVisible();
+});
+
+it('marks a ticket with a draft', async () => {
+  const { store } = await renderRow({});
+
+  await act(async () => store.dispatch(draftEdited({ ticketId: 'ticket-1', body: 'Restart it' })));
+
+  expect(screen.getByText('Draft')).toBeVisible();
+});
+
+it('marks a ticket with a message that failed to send', async () => {
+  fakeServer.failNextRequest('POST /tickets/:ticketId/messages', 422);
+  const { store } = await renderRow({});
+
+  await act(async () =>
+    store.dispatch(submitMessage({ ticketId: 'ticket-1', kind: 'reply', body: 'Restart it' })),
+  );
+
+  expect(await screen.findByText('Not sent · It shows a red light.')).toBeVisible();
 });
 
 it('sets the match of a search passage apart', async () => {

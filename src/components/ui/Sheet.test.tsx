@@ -1,18 +1,12 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { renderWithStore } from '@/testing';
+import { finishSheetAnimations } from '@/testing/fakeTimers';
 import { showToast } from '@/utils/toast';
 
 import { Sheet } from './Sheet';
 
 jest.useFakeTimers();
-
-async function finishAnimations() {
-  // The hide animation, the native dismissal and the next sheet each start after a render.
-  for (let step = 0; step < 3; step += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(400));
-  }
-}
 
 function Sheets({ visibleTitle, onHidden }: { visibleTitle?: string; onHidden?: () => void }) {
   return ['First', 'Second'].map((title) => (
@@ -28,7 +22,7 @@ function Sheets({ visibleTitle, onHidden }: { visibleTitle?: string; onHidden?: 
 
 async function renderFirstSheet() {
   const result = await renderWithStore(<Sheets visibleTitle="First" />);
-  await finishAnimations();
+  await finishSheetAnimations();
   return result;
 }
 
@@ -38,7 +32,7 @@ it('presents a sibling only after the previous sheet has left', async () => {
   await rerender(<Sheets visibleTitle="Second" />);
   expect(screen.queryByText('Second')).toBeNull();
 
-  await finishAnimations();
+  await finishSheetAnimations();
   expect(screen.getByText('Second')).toBeOnTheScreen();
   expect(screen.queryByText('First')).toBeNull();
 });
@@ -49,7 +43,7 @@ it('presents a child sheet over its parent', async () => {
       <Sheet isVisible title="Child" onClose={jest.fn()} />
     </Sheet>,
   );
-  await finishAnimations();
+  await finishSheetAnimations();
 
   expect(screen.getByText('Child')).toBeOnTheScreen();
 });
@@ -61,7 +55,7 @@ it('calls onHidden once, after it has left', async () => {
   await rerender(<Sheets onHidden={onHidden} />);
   expect(onHidden).not.toHaveBeenCalled();
 
-  await finishAnimations();
+  await finishSheetAnimations();
   expect(onHidden).toHaveBeenCalledTimes(1);
 });
 
@@ -79,7 +73,7 @@ it('leaves a toast on screen when it closes', async () => {
   await act(async () => showToast('Saved'));
 
   await rerender(<Sheets />);
-  await finishAnimations();
+  await finishSheetAnimations();
 
   expect(screen.getByText('Saved')).toBeOnTheScreen();
 });

@@ -29,6 +29,14 @@ export interface SheetProps extends SheetPanelProps {
  */
 export function Sheet({ onHidden, ...modalProps }: SheetProps): ReactElement | null {
   const { isPresented, markDismissed } = useModalQueue(modalProps.isVisible);
+
+  // The panel avoids only a keyboard that opens after it has mounted.
+  useEffect(() => {
+    if (modalProps.isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [modalProps.isVisible]);
+
   if (!isPresented) {
     return null;
   }

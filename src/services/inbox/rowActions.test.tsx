@@ -2,14 +2,8 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { appStateChanged } from '@/store/slices/connectionSlice';
 import { fakeServer, setOnline } from '@/testing';
-import {
-  advanceTime,
-  buildRow,
-  getRow,
-  receiveTicket,
-  renderInbox,
-  serveTickets,
-} from '@/testing/inbox';
+import { advanceTime } from '@/testing/fakeTimers';
+import { buildRow, getRow, receiveTicket, renderInbox, serveTickets } from '@/testing/inbox';
 import { UNDO_DURATION_MS } from '@/utils/toast';
 
 import { getRowActions } from './rowActions';
