@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { pullDrafts } from '@/services/draftSync/draftRequests';
+import { groupReplyEdited } from '@/store/slices/groupReplyDraftsSlice';
 import { buildTicket, createTestStore, fakeServer, renderWithStore } from '@/testing';
 import { createComposerDriver, SEND_ROUTE } from '@/testing/composerDriver';
 import { pressByRole } from '@/testing/renderComposer';
@@ -34,4 +35,13 @@ it('shows a synced draft that the server no longer lists', async () => {
   await renderWithStore(<UnsentTextCard ticketId="ticket-1" />, { store });
 
   expect(screen.getByText('Restart it')).toBeOnTheScreen();
+});
+
+it('shows a reply to several tickets that was started from this one', async () => {
+  const store = createTestStore();
+  store.dispatch(groupReplyEdited({ ticketId: 'ticket-1', body: 'The outage is over' }));
+
+  await renderWithStore(<UnsentTextCard ticketId="ticket-1" />, { store });
+
+  expect(screen.getByText('The outage is over')).toBeOnTheScreen();
 });

@@ -7,15 +7,18 @@ import { useUnsentMessages } from '@/hooks/useUnsentMessages';
 import { joinTexts } from '@/store/draftMerging';
 import { useAppSelector } from '@/store/hooks';
 import { selectDraft } from '@/store/slices/draftsSlice';
+import { selectGroupReplyBody } from '@/store/slices/groupReplyDraftsSlice';
 import { copyText } from '@/utils/clipboard';
 
 /** Offers what the user wrote on a ticket that they can no longer open, if there is anything. */
 export function UnsentTextCard({ ticketId }: { ticketId: string }): ReactElement | null {
   const unsentMessages = useUnsentMessages(ticketId);
   const draft = useAppSelector((state) => selectDraft(state, ticketId));
+  const groupReplyBody = useAppSelector((state) => selectGroupReplyBody(state, ticketId));
   const text = joinTexts(
     ...unsentMessages.map(({ body }) => body),
     draft.body || draft.unlistedBody,
+    groupReplyBody,
   );
   if (text === '') return null;
 
