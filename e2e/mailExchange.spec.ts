@@ -1,23 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
 import { type AppDriver, expect, test } from './support';
+import { attachFiles, sendReply } from './support/composer';
 import { buildMail, PHOTO } from './support/mail';
 import { getButton, getThread, launchOnTicket } from './support/ticketDetail';
 
 const subject = 'Till shows an error';
-
-async function sendReply(app: AppDriver, text: string) {
-  await app.page.getByRole('textbox', { name: 'Reply' }).fill(text);
-  await getButton(app, 'Send').click();
-}
-
-async function attachPhoto(app: AppDriver, name: string) {
-  await getButton(app, 'Add to message').click();
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await getButton(app, 'Photo library').click();
-  await (await fileChooser).setFiles({ name, mimeType: 'image/png', buffer: PHOTO });
-  await expect(getButton(app, `Remove ${name}`)).toBeVisible();
-}
 
 async function expectThumbnail(app: AppDriver, name: string) {
   await expect(getThread(app).getByRole('img', { name })).toHaveJSProperty('naturalWidth', 1);
@@ -34,8 +22,10 @@ test('a four-turn mail exchange with a photo each way stays on one ticket', asyn
   await launchOnTicket(app, agent, subject);
   await expectThumbnail(app, 'error.png');
 
-  await attachPhoto(app, 'button.png');
-  await sendReply(app, 'Hold this button.');
+  const photo = { name: 'button.png', mimeType: 'image/png', buffer: PHOTO };
+  await attachFiles(app.page, 'Photo library', [photo]);
+  await expect(getButton(app, 'Remove button.png')).toBeVisible();
+  await sendReply(app.page, 'Hold this button.');
   const firstReply = await backend.waitForMail(1);
   expect(firstReply.attachmentNames).toEqual(['button.png']);
   await expectThumbnail(app, 'button.png');
@@ -43,7 +33,7 @@ test('a four-turn mail exchange with a photo each way stays on one ticket', asyn
   const answer = { subject: firstReply.subject, inReplyTo: firstReply.messageId };
   await store.postMail(buildMail({ ...answer, text: 'That fixed it.' }));
   await expect(getThread(app)).toContainText('That fixed it.');
-  await sendReply(app, 'Glad to hear it.');
+  await sendReply(app.page, 'Glad to hear it.');
   const secondReply = await backend.waitForMail(2);
 
   expect(secondReply.raw).toContain(firstReply.messageId);

@@ -8,6 +8,7 @@ import type { AppStore } from '@/store/createAppStore';
 
 import { buildMessage, buildTicket } from './factories';
 import { fakeServer } from './fakeServer';
+import { finishSheetAnimations } from './fakeTimers';
 import { renderWithStore } from './renderWithStore';
 import { receiveEvent } from './testStore';
 
@@ -38,14 +39,7 @@ export function serveTicket(fields: Partial<Ticket> = {}, messages: Message[] = 
   });
 }
 
-/** Lets requests settle and one sheet give way to another. Needs fake timers. */
-export async function settleScreen() {
-  for (let step = 0; step < 4; step += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(300));
-  }
-}
-
-/** Renders the screen of `ticket-1`. */
+/** Renders the screen of `ticket-1` and lets its requests settle. Needs fake timers. */
 export async function renderTicketDetail(options?: Parameters<typeof renderWithStore>[1]) {
   const result = await renderWithStore(
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -58,19 +52,19 @@ export async function renderTicketDetail(options?: Parameters<typeof renderWithS
     </Stack.Navigator>,
     options,
   );
-  await settleScreen();
+  await finishSheetAnimations();
   return result;
 }
 
 /** Presses the last match, which is the one in the topmost sheet. */
 export async function pressControl(name: string | RegExp, role = 'button') {
   await fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
-  await settleScreen();
+  await finishSheetAnimations();
 }
 
 export async function deliverEvent(store: AppStore, event: SocketEvent) {
   await act(async () => receiveEvent(store, event));
-  await settleScreen();
+  await finishSheetAnimations();
 }
 
 export function deliverMessage(store: AppStore, fields: Partial<Message>) {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMessage, buildTicket, fakeServer, launchTestStore, setOnline } from '@/testing';
+import { finishSheetAnimations } from '@/testing/fakeTimers';
 import {
   deliverEvent,
   deliverMessage,
@@ -8,7 +9,6 @@ import {
   pressControl,
   renderTicketDetail,
   serveTicket,
-  settleScreen,
 } from '@/testing/ticketDetail';
 
 jest.useFakeTimers();
@@ -99,7 +99,7 @@ it('sends once on a double tap', async () => {
 
   await fireEvent.press(sendButton);
   await fireEvent.press(sendButton);
-  await settleScreen();
+  await finishSheetAnimations();
 
   expect(fakeServer.getRequests(SEND_ROUTE)).toHaveLength(2);
 });

@@ -2,12 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { appStateChanged } from '@/store/slices/connectionSlice';
 import { buildMessage, fakeServer } from '@/testing';
+import { finishSheetAnimations } from '@/testing/fakeTimers';
 import {
   deliverMessage,
   pressControl,
   renderTicketDetail,
   serveTicket,
-  settleScreen,
 } from '@/testing/ticketDetail';
 
 jest.useFakeTimers();
@@ -22,7 +22,7 @@ async function scrollThread(offset: number) {
       layoutMeasurement: { width: 390, height: 500 },
     },
   });
-  await settleScreen();
+  await finishSheetAnimations();
 }
 
 /** Sends a reply and returns its `lastSeenMessageId`. */
