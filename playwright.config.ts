@@ -26,9 +26,9 @@ export default defineConfig({
   webServer: process.env.E2E_APP_URL
     ? undefined
     : {
-        command: `expo export --platform web -- dev && expo serve dev --port ${EXPORT_PORT}`,
+        command: `expo export --platform web -- dev && expo serve dev/dist --port ${EXPORT_PORT}`,
         url: APP_URL,
-        timeout: 900_000,
+        timeout: 600_000,
         env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       },
 });
