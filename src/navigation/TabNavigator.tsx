@@ -11,9 +11,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { AppText, Icon } from '@/components/ui';
-import { useNotificationNavigation } from '@/hooks/useNotificationNavigation';
+import { useUnreadCount } from '@/hooks/inbox/useUnreadCount';
+import { useNotificationNavigation } from '@/hooks/notifications/useNotificationNavigation';
 import { useStyles } from '@/hooks/useTheme';
-import { useUnreadCount } from '@/hooks/useUnreadCount';
 import { InboxScreen } from '@/screens/InboxScreen';
 import { SavedViewsScreen } from '@/screens/SavedViewsScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';

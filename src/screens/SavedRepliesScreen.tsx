@@ -18,7 +18,7 @@ import {
   StateScrollView,
 } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { useSavedReplies } from '@/hooks/useSavedReplies';
+import { useSavedReplies } from '@/hooks/savedReplies/useSavedReplies';
 import { useStyles } from '@/hooks/useTheme';
 
 import { getStyles } from './SavedRepliesScreen.styles';

@@ -17,8 +17,8 @@ import {
   StateScrollView,
 } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { useSavedViews } from '@/hooks/inbox/useSavedViews';
 import { usePendingTask } from '@/hooks/usePendingTask';
-import { useSavedViews } from '@/hooks/useSavedViews';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';
 import { viewApplied } from '@/store/slices/filterSlice';

@@ -6,7 +6,7 @@ import { BrandMark } from '@/components/signIn/BrandMark';
 import { SignInHint } from '@/components/signIn/SignInHint';
 import { AppText, Button, Screen } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { useSignIn } from '@/hooks/useSignIn';
+import { useSignIn } from '@/hooks/session/useSignIn';
 import { useStyles } from '@/hooks/useTheme';
 
 import { getStyles } from './SignInScreen.styles';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { MissingTicket } from '@/components/ticket/MissingTicket';
 import { TicketDetail } from '@/components/ticket/TicketDetail';
-import { useTicket } from '@/hooks/useTicket';
+import { useTicket } from '@/hooks/ticket/useTicket';
 import type { RootStackScreenProps } from '@/navigation/types';
 
 export function TicketDetailScreen({ route }: RootStackScreenProps<'TicketDetail'>): ReactElement {

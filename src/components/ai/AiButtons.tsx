@@ -3,10 +3,9 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { InlineNotice } from '@/components/composer/InlineNotice';
-import { AppText, Icon, Touchable } from '@/components/ui';
-import { useAiAvailability } from '@/hooks/useAiAvailability';
-import type { AiMode } from '@/hooks/useAiDraft';
+import { AppText, Icon, InlineNotice, Touchable } from '@/components/ui';
+import { useAiAvailability } from '@/hooks/composer/useAiAvailability';
+import type { AiMode } from '@/hooks/composer/useAiDraft';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useStyles } from '@/hooks/useTheme';
 import type { DraftContent } from '@/store/draftMerging';

@@ -2,8 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useEffect } from 'react';
 
 import { Banner } from '@/components/ui';
-import { useAiAvailability } from '@/hooks/useAiAvailability';
-import type { AiMode, AiRequest } from '@/hooks/useAiDraft';
+import { useAiAvailability } from '@/hooks/composer/useAiAvailability';
+import type { AiMode, AiRequest } from '@/hooks/composer/useAiDraft';
 import type { DraftContent } from '@/store/draftMerging';
 
 interface AiErrorBannerProps {

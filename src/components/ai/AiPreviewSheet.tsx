@@ -7,10 +7,17 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { InlineNotice } from '@/components/composer/InlineNotice';
-import { AppText, Button, SectionLabel, Sheet, Skeleton, SkeletonGroup } from '@/components/ui';
-import { useAiAvailability } from '@/hooks/useAiAvailability';
-import type { AiMode, AiRequest } from '@/hooks/useAiDraft';
+import {
+  AppText,
+  Button,
+  InlineNotice,
+  SectionLabel,
+  Sheet,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
+import { useAiAvailability } from '@/hooks/composer/useAiAvailability';
+import type { AiMode, AiRequest } from '@/hooks/composer/useAiDraft';
 import { useStyles } from '@/hooks/useTheme';
 
 import { getStyles } from './AiPreviewSheet.styles';

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { AssigneeOption } from '@/api';
-import { SheetPlaceholder } from '@/components/ticket/SheetPlaceholder';
 import type { TicketSheetProps } from '@/components/ticket/ticketSheetProps';
-import { Avatar, OptionRow, OptionSheet } from '@/components/ui';
-import { useAssigneeOptions } from '@/hooks/useAssigneeOptions';
+import { Avatar, OptionRow, OptionSheet, SheetPlaceholder } from '@/components/ui';
+import { useAssigneeOptions } from '@/hooks/ticket/useAssigneeOptions';
 import { useStyles } from '@/hooks/useTheme';
 
 import { describeAgentOption, describeAssignee, describeLeadOption } from './assigneeText';

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText, IconButton, IconTile, Touchable } from '@/components/ui';
-import { useAttachmentImage } from '@/hooks/useAttachmentImage';
+import { useAttachmentImage } from '@/hooks/thread/useAttachmentImage';
 import { useStyles } from '@/hooks/useTheme';
 import type { OutgoingAttachment } from '@/services/adapters/files';
 import { uploadAttachment } from '@/services/attachments/uploadAttachment';

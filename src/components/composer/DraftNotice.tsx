@@ -5,10 +5,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
+import { InlineNotice } from '@/components/ui';
 import { getAttachmentError, getLengthError } from '@/services/sending/rules';
 import { hasDraftContent, type LocalDraft } from '@/store/draftMerging';
-
-import { InlineNotice } from './InlineNotice';
 
 interface DraftNoticeProps {
   draft: LocalDraft;

@@ -8,7 +8,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import type { Ticket } from '@/api';
 import { SavedRepliesSheet } from '@/components/savedReplies/SavedRepliesSheet';
 import { ConfirmSheet, IconButton, IconTile, OptionSheet, type SheetOption } from '@/components/ui';
-import { useFilePicker } from '@/hooks/useFilePicker';
+import { useFilePicker } from '@/hooks/composer/useFilePicker';
 import { useAdapters } from '@/services/adapters';
 import type { FileSource } from '@/services/adapters/files';
 import { fillPlaceholders } from '@/services/savedReplies/placeholders';

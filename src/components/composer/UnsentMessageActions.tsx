@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DeliveryLabel } from '@/components/thread/DeliveryLabel';
-import { AppText, Button, Icon } from '@/components/ui';
+import { AppText, Button, Icon, TextButton } from '@/components/ui';
 import { useStyles } from '@/hooks/useTheme';
 import { moveToComposer } from '@/services/sending/editUnsentMessage';
 import { retryUnsentMessage, sendHeldMessage } from '@/services/sending/submitMessage';
@@ -11,7 +11,6 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';
 import type { UnsentMessage } from '@/store/slices/unsentMessagesSlice';
 
-import { TextButton } from './TextButton';
 import { getStyles } from './UnsentMessageActions.styles';
 
 /** The state of an unsent message and what the user can do about it. Goes under its bubble. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AppText, Button, Card, SectionLabel } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { useUnsentMessages } from '@/hooks/useUnsentMessages';
+import { useUnsentMessages } from '@/hooks/composer/useUnsentMessages';
 import { joinTexts } from '@/store/draftMerging';
 import { useAppSelector } from '@/store/hooks';
 import { selectDraft } from '@/store/slices/draftsSlice';

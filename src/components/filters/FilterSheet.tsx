@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ViewNameSheet } from '@/components/savedViews/ViewNameSheet';
 import { Button, Chip, Sheet } from '@/components/ui';
 import { PRIORITIES, PRIORITY_DISPLAY, STATUS_DISPLAY, STATUSES } from '@/constants/tickets';
-import type { FilterForm } from '@/hooks/useFilterForm';
+import type { FilterForm } from '@/hooks/inbox/useFilterForm';
 import { useStyles } from '@/hooks/useTheme';
 import { describeFilter, type FilterLabelContext } from '@/services/inbox/filterLabels';
 import { toggleValue } from '@/services/inbox/ticketFilter';

@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
 import { EmptyState, ErrorState, StateScrollView } from '@/components/ui';
-import type { Inbox } from '@/hooks/useInbox';
+import type { Inbox } from '@/hooks/inbox/useInbox';
 import { usePendingTask } from '@/hooks/usePendingTask';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';

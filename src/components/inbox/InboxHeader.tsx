@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import type { Me } from '@/api';
 import { Banner, OfflineBanner, ScreenHeader } from '@/components/ui';
+import type { Inbox } from '@/hooks/inbox/useInbox';
+import { useUnreadCount } from '@/hooks/inbox/useUnreadCount';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
-import type { Inbox } from '@/hooks/useInbox';
 import { useStyles } from '@/hooks/useTheme';
-import { useUnreadCount } from '@/hooks/useUnreadCount';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';
 import { selectCurrentUser } from '@/store/slices/sessionSlice';

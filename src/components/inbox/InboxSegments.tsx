@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui';
-import type { Inbox } from '@/hooks/useInbox';
+import type { Inbox } from '@/hooks/inbox/useInbox';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { filterChanged, selectFilter } from '@/store/slices/filterSlice';
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { RELOAD_THROTTLE_MS } from '@/hooks/useTicketList';
+import { RELOAD_THROTTLE_MS } from '@/hooks/inbox/useTicketList';
 import { describeTicketRow } from '@/services/inbox/rowText';
 import { resyncRequested } from '@/store/actions';
 import { fakeServer } from '@/testing';

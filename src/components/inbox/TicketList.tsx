@@ -6,9 +6,9 @@ import { View } from 'react-native';
 
 import type { ListTicketsApiArg } from '@/api';
 import { Chip, PullToRefresh, StateScrollView } from '@/components/ui';
+import { useRowActions } from '@/hooks/inbox/useRowActions';
+import { useStableRows } from '@/hooks/inbox/useStableRows';
 import { usePendingTask } from '@/hooks/usePendingTask';
-import { useRowActions } from '@/hooks/useRowActions';
-import { useStableRows } from '@/hooks/useStableRows';
 import { useStyles } from '@/hooks/useTheme';
 import type { TicketList as TicketListData } from '@/store/slices/inboxSlice';
 import { formatCount } from '@/utils/text';

@@ -4,14 +4,14 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import type { Passage, Ticket } from '@/api';
 import { Card, Touchable } from '@/components/ui';
 import { DURATIONS_MS } from '@/constants/theme';
+import { useTicketRow } from '@/hooks/inbox/useTicketRow';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useStyles } from '@/hooks/useTheme';
-import { useTicketRow } from '@/hooks/useTicketRow';
 import { getRowActions, type RowAction } from '@/services/inbox/rowActions';
 import { describeTicketRow } from '@/services/inbox/rowText';
 
-import { ROW_ACTION_DISPLAY } from './SwipeActionBackground';
 import { SwipeableRow } from './SwipeableRow';
+import { ROW_ACTION_DISPLAY } from './SwipeActionBackground';
 import { getStyles } from './TicketRow.styles';
 import { TicketRowContent } from './TicketRowContent';
 

@@ -3,7 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 
 /** Says why the app wants to notify, before the system's dialog, which iOS shows only once. */
 export function NotificationPrompt(): ReactElement {

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { MessageText } from '@/components/thread/MessageText';
 import { Banner, Button, OfflineBanner, SectionLabel, SettingsGroup, Sheet } from '@/components/ui';
 import { STATUS_DISPLAY } from '@/constants/tickets';
-import type { GroupReplyFlow } from '@/hooks/useGroupReply';
+import type { GroupReplyFlow } from '@/hooks/related/useGroupReply';
 import { useStyles } from '@/hooks/useTheme';
 import { findRevealedName } from '@/services/related/groupReply';
 import { useAppSelector } from '@/store/hooks';

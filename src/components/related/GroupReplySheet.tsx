@@ -6,7 +6,7 @@ import { PlaceholderTextField } from '@/components/savedReplies/PlaceholderTextF
 import { SavedRepliesSheet } from '@/components/savedReplies/SavedRepliesSheet';
 import { AppText, Button, Chip, IconButton, Sheet } from '@/components/ui';
 import { STATUS_DISPLAY } from '@/constants/tickets';
-import type { GroupReplyFlow } from '@/hooks/useGroupReply';
+import type { GroupReplyFlow } from '@/hooks/related/useGroupReply';
 import { useStyles } from '@/hooks/useTheme';
 import { formatCount } from '@/utils/text';
 

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { AppText, Badge, Chip } from '@/components/ui';
-import { useOpenTicket } from '@/hooks/useOpenTicket';
+import { useOpenTicket } from '@/hooks/ticket/useOpenTicket';
 import { useStyles } from '@/hooks/useTheme';
 import type { GroupSend } from '@/services/related/groupReply';
 import {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, SettingsGroup, Sheet } from '@/components/ui';
-import type { GroupReplyFlow } from '@/hooks/useGroupReply';
+import type { GroupReplyFlow } from '@/hooks/related/useGroupReply';
 import { useStyles } from '@/hooks/useTheme';
 import { selectSendResult } from '@/services/related/sendResult';
 import { useAppSelector } from '@/store/hooks';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Message } from '@/api';
 import { AppText } from '@/components/ui';
-import { useAuthorName } from '@/hooks/useAuthorName';
+import { useAuthorName } from '@/hooks/thread/useAuthorName';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useStyles } from '@/hooks/useTheme';
 import { formatCount } from '@/utils/text';

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import type { Message, Ticket } from '@/api';
 import { MAX_HEADER_FONT_SCALE } from '@/components/ticket/TicketHeader.styles';
 import { AppText, Icon, Touchable } from '@/components/ui';
-import { useGroupReply } from '@/hooks/useGroupReply';
-import { useRelatedTickets } from '@/hooks/useRelatedTickets';
+import { useGroupReply } from '@/hooks/related/useGroupReply';
+import { useRelatedTickets } from '@/hooks/related/useRelatedTickets';
 import { useStyles } from '@/hooks/useTheme';
 import { describeRelatedTickets } from '@/services/related/groupReply';
 

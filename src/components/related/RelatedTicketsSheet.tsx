@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { RelatedTicketsResponse, Ticket } from '@/api';
 import { AppText, Button, SectionLabel, Sheet } from '@/components/ui';
-import type { GroupReplyFlow } from '@/hooks/useGroupReply';
+import type { GroupReplyFlow } from '@/hooks/related/useGroupReply';
 import { useStyles } from '@/hooks/useTheme';
 import { getSelectableTickets } from '@/services/related/groupReply';
 import { formatCount } from '@/utils/text';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ResolvedRelatedTicket } from '@/api';
 import { StatusChip, Touchable } from '@/components/ui';
-import { useOpenTicket } from '@/hooks/useOpenTicket';
+import { useOpenTicket } from '@/hooks/ticket/useOpenTicket';
 import { useStyles } from '@/hooks/useTheme';
 import { copyText } from '@/utils/clipboard';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button, SearchField, Sheet } from '@/components/ui';
-import { useSavedReplies } from '@/hooks/useSavedReplies';
+import { useSavedReplies } from '@/hooks/savedReplies/useSavedReplies';
 import { playLightHaptic } from '@/utils/haptics';
 
 import { SavedReplyList } from './SavedReplyList';

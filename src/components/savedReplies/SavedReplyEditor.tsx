@@ -2,9 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useState } from 'react';
 
 import type { SavedReply } from '@/api';
-import { FormSheet } from '@/components/ticket/FormSheet';
-import { Banner, Button, ConfirmSheet, OfflineBanner } from '@/components/ui';
-import { useSavedReplyForm } from '@/hooks/useSavedReplyForm';
+import { Banner, Button, ConfirmSheet, FormSheet, OfflineBanner } from '@/components/ui';
+import { useSavedReplyForm } from '@/hooks/savedReplies/useSavedReplyForm';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText, SegmentedControl, TextField } from '@/components/ui';
-import type { SavedReplyForm } from '@/hooks/useSavedReplyForm';
+import type { SavedReplyForm } from '@/hooks/savedReplies/useSavedReplyForm';
 import { useStyles } from '@/hooks/useTheme';
 import { useAppSelector } from '@/store/hooks';
 import { selectCurrentUser } from '@/store/slices/sessionSlice';

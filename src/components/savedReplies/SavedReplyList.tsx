@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import type { SavedReply } from '@/api';
 import { EmptyState, ErrorState, SectionLabel, SettingsGroup } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import type { SavedReplies } from '@/hooks/useSavedReplies';
+import type { SavedReplies } from '@/hooks/savedReplies/useSavedReplies';
 
 import { SavedReplyListSkeleton } from './SavedReplyListSkeleton';
 import { SavedReplyRow } from './SavedReplyRow';

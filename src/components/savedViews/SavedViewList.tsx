@@ -3,7 +3,7 @@ import type { RefreshControlProps } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 
 import type { SavedView } from '@/api';
-import { useFilterLabelContext } from '@/hooks/useFilterLabelContext';
+import { useFilterLabelContext } from '@/hooks/inbox/useFilterLabelContext';
 import { useStyles } from '@/hooks/useTheme';
 import { describeFilter } from '@/services/inbox/filterLabels';
 import { useAppSelector } from '@/store/hooks';

@@ -7,7 +7,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import { Banner, SettingsGroup, SettingsSwitchRow } from '@/components/ui';
-import { useNotificationPrefs } from '@/hooks/useNotificationPrefs';
+import { useNotificationPrefs } from '@/hooks/notifications/useNotificationPrefs';
 
 import { PermissionBanner } from './PermissionBanner';
 import { QuietHoursSection } from './QuietHoursSection';

@@ -2,7 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 
 export function PermissionBanner(): ReactElement | null {
   const { permission, requestPermission, openSystemSettings } = useNotificationPermission();

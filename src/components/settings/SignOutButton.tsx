@@ -2,7 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 
 import { Button, ConfirmSheet } from '@/components/ui';
-import { useSignOut } from '@/hooks/useSignOut';
+import { useSignOut } from '@/hooks/session/useSignOut';
 
 export function SignOutButton(): ReactElement {
   const { isConfirming, requestSignOut, cancelSignOut, signOut } = useSignOut();

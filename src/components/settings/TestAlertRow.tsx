@@ -6,8 +6,8 @@ import { ActivityIndicator } from 'react-native';
 
 import { Banner, SettingsRow } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { type TestAlertOutcome, useTestAlert } from '@/hooks/useTestAlert';
+import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
+import { type TestAlertOutcome, useTestAlert } from '@/hooks/notifications/useTestAlert';
 import { useTheme } from '@/hooks/useTheme';
 
 const FAILURE_REASONS: Record<Exclude<TestAlertOutcome, 'sent'>, string> = {

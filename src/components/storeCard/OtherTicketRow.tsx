@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { Ticket } from '@/api';
 import { AppText, StatusChip, Touchable } from '@/components/ui';
+import { useOpenTicket } from '@/hooks/ticket/useOpenTicket';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
-import { useOpenTicket } from '@/hooks/useOpenTicket';
 import { useStyles } from '@/hooks/useTheme';
 import { formatRelativeTime } from '@/utils/time';
 

@@ -2,8 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { type Ticket, useListTicketsQuery } from '@/api';
-import { SheetPlaceholder } from '@/components/ticket/SheetPlaceholder';
-import { AppText, Button, SectionLabel, SettingsGroup } from '@/components/ui';
+import { AppText, Button, SectionLabel, SettingsGroup, SheetPlaceholder } from '@/components/ui';
 import { STATUSES } from '@/constants/tickets';
 import { useStyles } from '@/hooks/useTheme';
 

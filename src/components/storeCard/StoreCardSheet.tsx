@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { TicketSheetProps } from '@/components/ticket/ticketSheetProps';
 import { Sheet } from '@/components/ui';
-import { useStoreNote } from '@/hooks/useStoreNote';
+import { useStoreNote } from '@/hooks/ticket/useStoreNote';
 
 import { OtherTickets } from './OtherTickets';
 import { RequesterCard } from './RequesterCard';

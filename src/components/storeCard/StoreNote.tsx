@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MessageText } from '@/components/thread/MessageText';
-import { SheetPlaceholder } from '@/components/ticket/SheetPlaceholder';
-import { AppText, Button, Card, SectionLabel } from '@/components/ui';
-import type { useStoreNote } from '@/hooks/useStoreNote';
+import { AppText, Button, Card, SectionLabel, SheetPlaceholder } from '@/components/ui';
+import type { useStoreNote } from '@/hooks/ticket/useStoreNote';
 import { useStyles } from '@/hooks/useTheme';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';

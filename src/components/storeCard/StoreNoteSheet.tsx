@@ -1,9 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { FormSheet } from '@/components/ticket/FormSheet';
-import { Banner, Button, TextField } from '@/components/ui';
-import type { useStoreNote } from '@/hooks/useStoreNote';
+import { Banner, Button, FormSheet, TextField } from '@/components/ui';
+import type { useStoreNote } from '@/hooks/ticket/useStoreNote';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';
 

@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText, Icon } from '@/components/ui';
-import { useAttachmentImage } from '@/hooks/useAttachmentImage';
+import { useAttachmentImage } from '@/hooks/thread/useAttachmentImage';
 import { useStyles, useTheme } from '@/hooks/useTheme';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';

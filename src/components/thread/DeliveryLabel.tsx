@@ -4,11 +4,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Touchable } from '@/components/ui';
+import { AppText, IconLabel, Touchable } from '@/components/ui';
 import { useStyles } from '@/hooks/useTheme';
 
 import { getStyles, LABEL_HIT_SLOP } from './DeliveryLabel.styles';
-import { IconLabel } from './IconLabel';
 
 const PROGRESS_LABELS = {
   sending: { icon: Clock, label: 'Sending…' },

@@ -5,7 +5,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { Attachment } from '@/api';
 import { AppText, Card, IconTile, Touchable } from '@/components/ui';
-import { useOpenAttachment } from '@/hooks/useOpenAttachment';
+import { useOpenAttachment } from '@/hooks/thread/useOpenAttachment';
 import { useStyles } from '@/hooks/useTheme';
 import { formatFileSize } from '@/utils/files';
 

@@ -2,8 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
 
 import { type Message, useGetMessageFullTextQuery } from '@/api';
-import { SheetPlaceholder } from '@/components/ticket/SheetPlaceholder';
-import { Button, Sheet } from '@/components/ui';
+import { Button, Sheet, SheetPlaceholder } from '@/components/ui';
 
 import { MessageText } from './MessageText';
 

@@ -11,7 +11,7 @@ import { Gallery } from 'react-native-zoom-toolkit';
 
 import type { Attachment } from '@/api';
 import { AppText, IconButton, ToastHost } from '@/components/ui';
-import { useOpenAttachment } from '@/hooks/useOpenAttachment';
+import { useOpenAttachment } from '@/hooks/thread/useOpenAttachment';
 import { ColorSchemeContext, useStyles } from '@/hooks/useTheme';
 
 import { AttachmentImage } from './AttachmentImage';

@@ -5,13 +5,12 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Attachment, Message } from '@/api';
-import { Touchable } from '@/components/ui';
-import { useOpenAttachment } from '@/hooks/useOpenAttachment';
+import { IconLabel, Touchable } from '@/components/ui';
+import { useOpenAttachment } from '@/hooks/thread/useOpenAttachment';
 import { useStyles } from '@/hooks/useTheme';
 
 import { LABEL_HIT_SLOP } from './DeliveryLabel.styles';
 import { FullTextSheet } from './FullTextSheet';
-import { IconLabel } from './IconLabel';
 import { getStyles } from './MailActions.styles';
 
 const HIDDEN_TEXT_LABELS = {

@@ -5,12 +5,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Message } from '@/api';
-import { AppText } from '@/components/ui';
-import { useAuthorName } from '@/hooks/useAuthorName';
+import { AppText, IconLabel } from '@/components/ui';
+import { useAuthorName } from '@/hooks/thread/useAuthorName';
 import { useStyles } from '@/hooks/useTheme';
 import { formatClockTime } from '@/utils/time';
 
-import { IconLabel } from './IconLabel';
 import { getStyles } from './MessageByline.styles';
 
 export type BubbleMessage = Pick<

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Message } from '@/api';
-import { useDeliveryRetry } from '@/hooks/useDeliveryRetry';
+import { useDeliveryRetry } from '@/hooks/thread/useDeliveryRetry';
 
 import { DeliveryLabel } from './DeliveryLabel';
 import { MailActions } from './MailActions';

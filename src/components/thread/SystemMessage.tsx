@@ -4,13 +4,12 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 
 import type { Message } from '@/api';
-import { Touchable } from '@/components/ui';
-import { useAuthorName } from '@/hooks/useAuthorName';
-import { useOpenTicket } from '@/hooks/useOpenTicket';
+import { IconLabel, Touchable } from '@/components/ui';
+import { useAuthorName } from '@/hooks/thread/useAuthorName';
+import { useOpenTicket } from '@/hooks/ticket/useOpenTicket';
 import { formatClockTime } from '@/utils/time';
 
 import { LABEL_HIT_SLOP } from './DeliveryLabel.styles';
-import { IconLabel } from './IconLabel';
 import { ThreadDivider } from './ThreadDivider';
 
 export function SystemMessage({ message }: { message: Message }): ReactElement {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { FlatList, type ListRenderItemInfo, View } from 'react-native';
 
 import { Chip } from '@/components/ui';
+import type { useThread } from '@/hooks/thread/useThread';
+import { useThreadRows } from '@/hooks/thread/useThreadRows';
+import { END_THRESHOLD, useThreadScroll } from '@/hooks/thread/useThreadScroll';
 import { useStyles } from '@/hooks/useTheme';
-import type { useThread } from '@/hooks/useThread';
-import { useThreadRows } from '@/hooks/useThreadRows';
-import { END_THRESHOLD, useThreadScroll } from '@/hooks/useThreadScroll';
 import type { ThreadRow } from '@/services/thread/threadRows';
 import { formatCount } from '@/utils/text';
 

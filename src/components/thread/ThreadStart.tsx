@@ -3,8 +3,8 @@ import { ActivityIndicator } from 'react-native';
 
 import { Button } from '@/components/ui';
 import { SIZES } from '@/constants/theme';
+import type { useThread } from '@/hooks/thread/useThread';
 import { useTheme } from '@/hooks/useTheme';
-import type { useThread } from '@/hooks/useThread';
 
 type Thread = ReturnType<typeof useThread>;
 

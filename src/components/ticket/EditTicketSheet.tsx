@@ -7,17 +7,17 @@ import {
   AppText,
   Banner,
   Button,
+  FormSheet,
   OptionSheet,
   SettingsGroup,
   SettingsRow,
   TextField,
 } from '@/components/ui';
-import { useTicketEditForm } from '@/hooks/useTicketEditForm';
+import { useTicketEditForm } from '@/hooks/ticket/useTicketEditForm';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';
 import { selectCurrentUser } from '@/store/slices/sessionSlice';
 
-import { FormSheet } from './FormSheet';
 import { RequesterSheet } from './RequesterSheet';
 import type { TicketSheetProps } from './ticketSheetProps';
 

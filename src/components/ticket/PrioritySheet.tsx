@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { IconTile, OptionSheet } from '@/components/ui';
 import { PRIORITIES, PRIORITY_DISPLAY } from '@/constants/tickets';
-import { useUpdateTicket } from '@/hooks/useUpdateTicket';
+import { useUpdateTicket } from '@/hooks/ticket/useUpdateTicket';
 
 import type { TicketSheetProps } from './ticketSheetProps';
 

@@ -10,10 +10,9 @@ import {
   OptionRow,
   SearchField,
   Sheet,
+  SheetPlaceholder,
 } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-
-import { SheetPlaceholder } from './SheetPlaceholder';
 
 const SEARCH_DELAY_MS = 250;
 const MAX_SEARCH_LENGTH = 200;

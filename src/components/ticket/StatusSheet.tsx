@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import type { Ticket } from '@/api';
 import { IconTile, OptionSheet, type SheetOption } from '@/components/ui';
 import { STATUS_DISPLAY } from '@/constants/tickets';
-import { useUpdateTicket } from '@/hooks/useUpdateTicket';
+import { useUpdateTicket } from '@/hooks/ticket/useUpdateTicket';
 
 import type { TicketSheetProps } from './ticketSheetProps';
 

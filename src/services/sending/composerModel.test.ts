@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as fc from 'fast-check';
 
-import { refetchThread } from '@/services/threads';
+import { refetchThread } from '@/services/thread/refetchThread';
 import { resyncRequested } from '@/store/actions';
 import { selectDrafts } from '@/store/slices/draftsSlice';
 import { fakeServer, setOnline } from '@/testing';

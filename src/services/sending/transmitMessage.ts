@@ -1,6 +1,6 @@
 import { api, getErrorMessage, getProblem } from '@/api';
 import { uploadAttachment } from '@/services/attachments/uploadAttachment';
-import { refetchThread } from '@/services/threads';
+import { refetchThread } from '@/services/thread/refetchThread';
 import {
   selectUnsentMessage,
   selectUnsentMessages,

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
 import { useListSavedRepliesQuery } from '@/api';
+import { usePendingTask } from '@/hooks/usePendingTask';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';
 import { matchesSearch } from '@/utils/text';
-
-import { usePendingTask } from './usePendingTask';
 
 export function useSavedReplies() {
   const isOnline = useAppSelector(selectIsOnline);

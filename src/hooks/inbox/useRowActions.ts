@@ -1,14 +1,13 @@
 import { useCallback, useEffect, useRef } from 'react';
 
 import type { Ticket } from '@/api';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import {
   resolveTicketWithUndo,
   type RowAction,
   takeTicketWithUndo,
 } from '@/services/inbox/rowActions';
 import { useAppDispatch } from '@/store/hooks';
-
-import { useIsOnScreen } from './useIsOnScreen';
 
 const ACTION_THUNKS = { take: takeTicketWithUndo, resolve: resolveTicketWithUndo };
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import type { Message } from '@/api';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { isIncomingMessage } from '@/services/thread/threadRows';
 import { useAppSelector } from '@/store/hooks';
 import { selectCurrentUser } from '@/store/slices/sessionSlice';
 
-import { useIsOnScreen } from './useIsOnScreen';
 import { useMarkRead } from './useMarkRead';
 
 /**

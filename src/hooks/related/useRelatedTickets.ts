@@ -1,10 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { type RelatedTicketsResponse, type SocketEvent, useListRelatedTicketsQuery } from '@/api';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { socketEventReceived } from '@/store/actions';
 import { addAppListener, useAppDispatch } from '@/store/hooks';
-
-import { useIsOnScreen } from './useIsOnScreen';
 
 const REFETCH_DELAY_MS = 1000;
 const NO_RELATED_TICKETS: RelatedTicketsResponse = {

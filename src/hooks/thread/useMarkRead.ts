@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 
 import type { Message } from '@/api';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { useAppDispatch } from '@/store/hooks';
 import { messageDisplayed } from '@/store/slices/readMarksSlice';
-
-import { useIsOnScreen } from './useIsOnScreen';
 
 /** Marks the ticket as read up to `newestDisplayedMessage`, while the user can see it. */
 export function useMarkRead(newestDisplayedMessage: Message | undefined): void {

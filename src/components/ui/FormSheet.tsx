@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
-import { ConfirmSheet, Sheet } from '@/components/ui';
+import { ConfirmSheet } from './ConfirmSheet';
+import { Sheet } from './Sheet';
 
 interface FormSheetProps extends ComponentProps<typeof Sheet> {
   hasUnsavedChanges: boolean;

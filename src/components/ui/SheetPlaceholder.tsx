@@ -1,10 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
-import { Banner, OfflineBanner, Skeleton, SkeletonGroup } from '@/components/ui';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';
+
+import { Banner } from './Banner';
+import { OfflineBanner } from './OfflineBanner';
+import { Skeleton, SkeletonGroup } from './Skeleton';
 
 interface SheetPlaceholderProps {
   /** Completes "Couldn't load …". */

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { type TicketCounts, type ListTicketsApiArg, useGetTicketCountsQuery } from '@/api';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import {
   buildCountsRequest,
   buildListRequest,
@@ -11,7 +12,6 @@ import { selectFilter, selectSort } from '@/store/slices/filterSlice';
 import { getRequestKey, selectCachedCounts, selectSearchText } from '@/store/slices/inboxSlice';
 import { getTimeZone } from '@/utils/time';
 
-import { useDebouncedValue } from './useDebouncedValue';
 import { type TicketListResult, useTicketList } from './useTicketList';
 
 const SEARCH_DEBOUNCE_MS = 250;

@@ -1,10 +1,9 @@
 import { useListStaffQuery } from '@/api';
+import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import type { FilterLabelContext } from '@/services/inbox/filterLabels';
 import { useAppSelector } from '@/store/hooks';
 import { selectReferenceData } from '@/store/slices/referenceDataSlice';
 import { selectCurrentUser } from '@/store/slices/sessionSlice';
-
-import { useCurrentMinute } from './useCurrentMinute';
 
 export function useFilterLabelContext(): FilterLabelContext {
   useListStaffQuery();

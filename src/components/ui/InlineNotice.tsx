@@ -2,10 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Icon } from '@/components/ui';
 import type { ColorName } from '@/constants/theme';
 import { useStyles } from '@/hooks/useTheme';
 
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { getStyles } from './InlineNotice.styles';
 import { TextButton } from './TextButton';
 

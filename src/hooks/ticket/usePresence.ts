@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSocketStatus } from '@/store/slices/connectionSlice';
 import {
@@ -9,8 +10,6 @@ import {
   selectViewers,
   type Viewer,
 } from '@/store/slices/presenceSlice';
-
-import { useIsOnScreen } from './useIsOnScreen';
 
 const ANNOUNCE_INTERVAL_MS = 15_000;
 

@@ -1,12 +1,11 @@
 import { useMemo, useState } from 'react';
 
 import type { Message } from '@/api';
+import { useUnsentMessages } from '@/hooks/composer/useUnsentMessages';
 import { buildThreadRows, type ThreadRow } from '@/services/thread/threadRows';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { selectLastReadAt } from '@/store/slices/readMarksSlice';
 import { selectCurrentUser } from '@/store/slices/sessionSlice';
-
-import { useUnsentMessages } from './useUnsentMessages';
 
 /** Returns the thread's rows, newest first, as an inverted list takes them. */
 export function useThreadRows(ticketId: string, messages: Message[]): ThreadRow[] {

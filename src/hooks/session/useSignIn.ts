@@ -1,9 +1,8 @@
+import { usePendingTask } from '@/hooks/usePendingTask';
 import { startSignIn } from '@/services/session/signIn';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';
 import { selectIsVerifyingSignIn, selectSignInNotice } from '@/store/slices/sessionSlice';
-
-import { usePendingTask } from './usePendingTask';
 
 export function useSignIn() {
   const dispatch = useAppDispatch();

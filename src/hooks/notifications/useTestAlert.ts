@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
 import { type AlertOutcome, useSendTestAlertMutation } from '@/api';
+import { usePendingTask } from '@/hooks/usePendingTask';
 import { registerDevice } from '@/services/notifications/notificationThunks';
 import { useAppDispatch } from '@/store/hooks';
-
-import { usePendingTask } from './usePendingTask';
 
 export type TestAlertOutcome = AlertOutcome | 'request_failed';
 

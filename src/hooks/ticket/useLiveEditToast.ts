@@ -1,12 +1,11 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect } from 'react';
 
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { socketEventReceived } from '@/store/actions';
 import { addAppListener, useAppDispatch } from '@/store/hooks';
 import { selectCurrentUser } from '@/store/slices/sessionSlice';
 import { showToast } from '@/utils/toast';
-
-import { useIsOnScreen } from './useIsOnScreen';
 
 /** Says who changed the ticket's header while the user is looking at it. */
 export function useLiveEditToast(ticketId: string, topOffset: number | undefined): void {

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { AppText, Touchable } from '@/components/ui';
 import { type ColorName, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 const HIT_SLOP = (SIZES.touchTarget - TYPOGRAPHY.meta.lineHeight) / 2;
 
