@@ -59,6 +59,22 @@ async def test_concurrent_messages_create_one_follow_up(agent_client, factory, l
     assert [row["number"] for row in await list_tickets(agent_client)] == [2]
 
 
+async def test_follow_up_with_another_origin_store_gets_no_message_of_the_old_ticket(
+    lead_client, factory, other_store, long_closed_ticket
+):
+    follow_up_id = (await factory.add_requester_message(long_closed_ticket)).ticket_id
+    requester = await factory.create_requester(other_store, contact="other@example.com")
+    await lead_client.patch(
+        f"/tickets/{follow_up_id}",
+        json={"storeId": str(other_store.id), "requesterId": str(requester.id)},
+    )
+
+    message = await factory.add_requester_message(long_closed_ticket)
+
+    assert message.ticket_id == long_closed_ticket.id
+    assert (await get_ticket(lead_client, long_closed_ticket))["status"] == "open"
+
+
 async def test_auto_reply_does_not_reopen(agent_client, factory, store):
     ticket = await factory.create_ticket(store, status="resolved")
 

@@ -4,6 +4,7 @@ from dataclasses import asdict, dataclass
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from counterdesk.core.events import TicketEvent, publish_events
@@ -62,7 +63,8 @@ async def add_requester_message(
     ticket = await lock_latest_follow_up(session, ticket)
     if content.is_auto_reply:
         return ticket, await append_requester_message(session, ticket, sender, content)
-    if needs_follow_up_ticket(ticket.closed_at, get_current_time()):
+    is_past_reopening = needs_follow_up_ticket(ticket.closed_at, get_current_time())
+    if is_past_reopening and not await has_follow_up(session, ticket):
         follow_up = await create_follow_up(session, ticket, author_id=sender.id)
         return follow_up, await append_first_message(session, follow_up, sender, content)
 
@@ -76,14 +78,23 @@ async def add_requester_message(
 
 
 async def lock_latest_follow_up(session: AsyncSession, ticket: Ticket) -> Ticket:
+    """Skip a follow-up that now has another origin store: its replies go to another requester."""
     while ticket.status is TicketStatus.CLOSED:
         follow_up = await session.scalar(
-            select_tickets_for_update(Ticket.previous_ticket_id == ticket.id)
+            select_tickets_for_update(
+                Ticket.previous_ticket_id == ticket.id,
+                Ticket.origin_store_id == ticket.origin_store_id,
+            )
         )
         if follow_up is None:
             break
         ticket = follow_up
     return ticket
+
+
+async def has_follow_up(session: AsyncSession, ticket: Ticket) -> bool:
+    statement = select(exists().where(Ticket.previous_ticket_id == ticket.id))
+    return (await session.scalars(statement)).one()
 
 
 async def create_follow_up(session: AsyncSession, previous: Ticket, *, author_id: UUID) -> Ticket:
