@@ -52,3 +52,20 @@ async def test_reply_goes_to_the_requester_after_a_colleague_of_theirs_writes(
     await deliver_replies()
 
     assert smtp_receiver.envelopes[1].rcpt_tos == ["owner@example.com"]
+
+
+async def test_requester_of_another_store_is_sent_no_message_id_of_the_first(
+    client, lead_client, factory, store, other_store, smtp_receiver, deliver_replies
+):
+    await post_mail(client, store, build_raw_mail(message_id="<1@store-a.example.com>"))
+    [ticket] = await factory.load_rows(Ticket)
+    requester = await factory.create_requester(other_store, contact="other@example.com")
+    await lead_client.patch(
+        f"/tickets/{ticket.id}",
+        json={"storeId": str(other_store.id), "requesterId": str(requester.id)},
+    )
+
+    await send_message(lead_client, ticket)
+    await deliver_replies()
+
+    assert b"store-a.example.com" not in smtp_receiver.envelopes[0].content

@@ -58,7 +58,7 @@ async def open_outgoing_reply(
             origin_store=await session.get_one(Store, entry.origin_store_id),
             recipient=entry.recipient,
             files=await read_files(settings, attachments),
-            references=await load_references(settings, session, message),
+            references=await load_references(settings, session, entry, message),
         )
 
 
@@ -76,7 +76,13 @@ async def read_files(settings: Settings, attachments: Sequence[Attachment]) -> l
         raise DeliveryError("An attached file couldn't be read.", is_final=False) from error
 
 
-async def load_references(settings: Settings, session: AsyncSession, message: Message) -> list[str]:
+async def load_references(
+    settings: Settings, session: AsyncSession, entry: OutboxEntry, message: Message
+) -> list[str]:
+    # A Message-ID names its sender's domain, which a requester of another store must not learn.
+    is_from_staff_or_origin_store = (Message.author_type == AuthorType.STAFF) | (
+        Message.intake_store_id == entry.origin_store_id
+    )
     rows = await session.execute(
         select(Message.id, Message.author_type, Message.mail_message_id)
         .where(
@@ -84,6 +90,7 @@ async def load_references(settings: Settings, session: AsyncSession, message: Me
             Message.sequence_number < message.sequence_number,
             Message.kind == MessageKind.REPLY,
             ~Message.is_auto_reply,
+            is_from_staff_or_origin_store,
         )
         .order_by(Message.sequence_number)
     )
