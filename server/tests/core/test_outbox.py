@@ -1,6 +1,6 @@
-from counterdesk.core.outbox import drain_outbox
 from counterdesk.models.outbox import OutboxEntry, OutboxKind
 from tests.support.api import send_message
+from tests.support.outbox import drain_outbox
 
 
 async def test_entry_whose_handler_raises_is_postponed_and_blocks_no_other(

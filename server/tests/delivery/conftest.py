@@ -2,10 +2,10 @@ import pytest
 from pydantic import AnyUrl
 from sqlalchemy import update
 
-from counterdesk.core.outbox import drain_outbox
 from counterdesk.delivery.outbox_handlers import send_mail_entry, send_webhook_entry
 from counterdesk.models.outbox import OutboxEntry, OutboxKind
 from counterdesk.models.ticket import TicketChannel
+from tests.support.outbox import drain_outbox
 from tests.support.receivers import SmtpReceiver, run_http_receiver, run_smtp_receiver
 
 

@@ -2,13 +2,13 @@ import asyncio
 
 from pydantic import AnyUrl
 
-from counterdesk.core.outbox import drain_outbox
 from counterdesk.delivery.outbox_handlers import send_mail_entry
 from counterdesk.delivery.rules import RETRY_DELAYS_SECONDS
 from counterdesk.delivery.smtp import create_smtp_client
 from counterdesk.models.outbox import OutboxEntry, OutboxKind
 from tests.support.api import list_messages, send_message
 from tests.support.intake import list_stored_files, upload_file
+from tests.support.outbox import drain_outbox
 
 
 async def get_delivery(client, ticket):

@@ -2,9 +2,9 @@ from dataclasses import replace
 
 import pytest
 
-from counterdesk.core.outbox import drain_outbox
 from counterdesk.models.outbox import OutboxKind
 from counterdesk.notifications.outbox_handler import send_push_entry
+from tests.support.outbox import drain_outbox
 from tests.support.pushes import RecordingPushGateway, register_device
 
 

@@ -25,11 +25,6 @@ def add_outbox_entry(session: AsyncSession, entry: OutboxEntry) -> None:
     get_queued_outbox_kinds(session).add(entry.kind)
 
 
-async def drain_outbox(context: AppContext, kind: OutboxKind, handler: OutboxHandler) -> None:
-    while await handle_next_entry(context, kind, handler):
-        pass
-
-
 async def handle_next_entry(context: AppContext, kind: OutboxKind, handler: OutboxHandler) -> bool:
     """Handle one due entry, and return whether there was one. Safe to run concurrently."""
     async with context.begin_transaction() as session:
