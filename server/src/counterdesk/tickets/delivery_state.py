@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from counterdesk.auth.current_user import Principal
@@ -39,8 +40,20 @@ async def retry_delivery(session: AsyncSession, user: Principal, message_id: UUI
         raise ConflictError("Only a staff reply can be sent again.", code="not_a_staff_reply")
     if message.delivery_state is DeliveryState.FAILED:
         await set_delivery_state(session, ticket, message, DeliveryState.QUEUED, error=None)
+        await delete_pending_deliveries(session, message)
         await queue_delivery(session, ticket, message)
     return message
+
+
+async def delete_pending_deliveries(session: AsyncSession, message: Message) -> None:
+    """A bounce can fail a reply whose entry, with the earlier recipient, awaits another attempt."""
+    entry_ids = (
+        select(OutboxEntry.id)
+        .where(OutboxEntry.message_id == message.id, OutboxEntry.kind != OutboxKind.PUSH)
+        # The worker locks an entry and then its ticket, so waiting here would deadlock.
+        .with_for_update(skip_locked=True)
+    )
+    await session.execute(delete(OutboxEntry).where(OutboxEntry.id.in_(entry_ids)))
 
 
 async def record_delivery_result(
