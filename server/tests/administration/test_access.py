@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from counterdesk.administration.access import (
@@ -8,6 +10,7 @@ from counterdesk.administration.access import (
 from counterdesk.models.staff import StaffUser
 from counterdesk.models.ticket import TicketStatus
 from tests.support.api import get_ticket, list_tickets
+from tests.support.database import wait_until_blocked_or_done
 from tests.support.events import record_events
 
 
@@ -97,3 +100,16 @@ async def test_deactivation_is_announced_to_sockets(change_access, database_url,
         await change_access(deactivate_staff_user, agent)
 
     assert events == [{"type": "access.changed", "user_id": str(agent.id)}]
+
+
+async def test_assignment_during_a_revocation_is_refused(
+    context, lead_client, agent, store, ticket
+):
+    async with context.begin_transaction() as session:
+        await revoke_store_access(session, agent, [store.id])
+        assignment = asyncio.create_task(
+            lead_client.put(f"/tickets/{ticket.id}/assignee", json={"assigneeId": str(agent.id)})
+        )
+        await wait_until_blocked_or_done(session, assignment)
+
+    assert (await assignment).status_code == 422

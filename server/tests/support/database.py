@@ -1,5 +1,6 @@
 """A throwaway database on the PostgreSQL server that DATABASE_URL names."""
 
+import asyncio
 import uuid
 from contextlib import contextmanager
 
@@ -39,3 +40,13 @@ async def delete_all_rows(context):
                 f"DO $$ BEGIN {' '.join(deletes)} ALTER TABLE tickets ALTER number RESTART; END $$"
             )
         )
+
+
+async def wait_until_blocked_or_done(session, task):
+    """Wait until a connection waits for a lock that session holds, or until task has ended."""
+    is_blocking = text(
+        "SELECT EXISTS (SELECT FROM pg_locks"
+        " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
+    )
+    while not task.done() and not await session.scalar(is_blocking):
+        await asyncio.wait([task], timeout=0.01)

@@ -38,7 +38,7 @@ async def change_assignee(
 
     assignee = None
     if update.assignee_id is not None:
-        assignee = await find_store_staff_user(session, ticket.store_id, update.assignee_id)
+        assignee = await lock_new_assignee(session, ticket, update.assignee_id)
         if assignee is None:
             raise InvalidFieldError("assigneeId", "That person has no access to this store.")
     await set_assignee(session, ticket, assignee, actor=user)
@@ -51,10 +51,18 @@ async def describe_assignee(session: AsyncSession, ticket: Ticket) -> str:
     return f"{assignee.name} already has this ticket."
 
 
-async def find_store_staff_user(
-    session: AsyncSession, store_id: UUID, user_id: UUID
+async def lock_new_assignee(
+    session: AsyncSession, ticket: Ticket, user_id: UUID
 ) -> StaffUser | None:
-    return await session.scalar(select_store_staff(store_id).where(StaffUser.id == user_id))
+    """Return the user if they have access, which then cannot end before this transaction does.
+
+    A concurrent revocation would otherwise miss this ticket when it unassigns the user's tickets.
+    """
+    return await session.scalar(
+        select_store_staff(ticket.store_id)
+        .where(StaffUser.id == user_id)
+        .with_for_update(read=True)
+    )
 
 
 async def set_assignee(
@@ -90,7 +98,8 @@ def summarize_assignment(actor: Principal | None, assignee: StaffUser | None) ->
 async def unassign_if_access_ended(session: AsyncSession, ticket: Ticket) -> None:
     if ticket.assignee_id is None:
         return
-    if await find_store_staff_user(session, ticket.store_id, ticket.assignee_id) is None:
+    statement = select_store_staff(ticket.store_id).where(StaffUser.id == ticket.assignee_id)
+    if await session.scalar(statement) is None:
         await set_assignee(session, ticket, None, actor=None)
 
 
