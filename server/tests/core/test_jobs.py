@@ -1,6 +1,8 @@
 import asyncio
 from datetime import timedelta
 
+from structlog.testing import capture_logs
+
 from counterdesk.core.jobs import Job, JobRunner
 
 
@@ -37,3 +39,13 @@ async def test_stopped_runner_leaves_the_remaining_work():
     await runner.run()
 
     assert remaining_items == [1, 2]
+
+
+async def test_failed_step_is_logged_and_not_raised_to_celery():
+    async def run_step(_context):
+        raise ValueError("text of a mail")
+
+    with capture_logs() as logs:
+        await create_runner(run_step).run()
+
+    assert [log["event"] for log in logs] == ["job_failed"]

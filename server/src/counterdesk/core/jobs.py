@@ -46,6 +46,9 @@ class JobRunner:
                     pass
             except OperationalError:
                 logger.warning("database_unavailable", task=self.job.task_name)
+            except Exception:
+                # Celery would log the exception's message, which can quote a mail or a row.
+                logger.exception("job_failed", task=self.job.task_name)
 
     def stop(self) -> None:
         """Let each run finish its current step, and start no other."""
