@@ -87,6 +87,12 @@ async def test_revocation_ends_the_access_token(client, tokens):
     assert (await get_profile(client, tokens)).status_code == 401
 
 
+async def test_revoking_the_access_token_ends_the_session(client, tokens):
+    await client.post("/auth/revoke", data={"token": tokens["access_token"]})
+
+    assert (await refresh_tokens(client, tokens)).status_code == 400
+
+
 async def test_revocation_accepts_the_token_from_before_a_lost_refresh(client, tokens):
     lost_tokens = await rotate_tokens(client, tokens)
 

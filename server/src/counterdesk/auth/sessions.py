@@ -9,6 +9,8 @@ import structlog
 from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from counterdesk.auth.access_tokens import decode_access_token
+from counterdesk.core.errors import UnauthorizedError
 from counterdesk.core.events import SessionEndedEvent, publish_events
 from counterdesk.core.settings import Settings
 from counterdesk.core.text import hash_token
@@ -88,6 +90,19 @@ async def rotate_refresh_token(
     family.current_token_hash = hash_token(successor_token)
     auth_session.expires_at = now + SESSION_IDLE_TIMEOUT
     return auth_session, successor_token
+
+
+async def find_auth_session_id(
+    session: AsyncSession, settings: Settings, token: str
+) -> UUID | None:
+    """Return the session of a refresh token or of an unexpired access token."""
+    family = await lock_token_family(session, token)
+    if family is not None:
+        return family.auth_session_id
+    try:
+        return decode_access_token(settings, token).auth_session_id
+    except UnauthorizedError:
+        return None
 
 
 async def revoke_session(session: AsyncSession, auth_session_id: UUID) -> None:

@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from counterdesk.auth.access_tokens import ACCESS_TOKEN_LIFETIME, create_access_token
 from counterdesk.auth.authorization_codes import redeem_authorization_code
-from counterdesk.auth.sessions import lock_token_family, revoke_session, rotate_refresh_token
+from counterdesk.auth.sessions import find_auth_session_id, revoke_session, rotate_refresh_token
 from counterdesk.auth.token_schemas import (
     OAuthErrorCode,
     OAuthErrorResponse,
@@ -27,7 +27,7 @@ from counterdesk.models.account import AuthSession
 from counterdesk.models.staff import StaffUser
 
 REQUIRED_PARAMETERS = {
-    "authorization_code": ("code", "code_verifier", "redirect_uri"),
+    "authorization_code": ("code", "code_verifier"),
     "refresh_token": ("refresh_token",),
 }
 UNKNOWN_VALUE_ERRORS: dict[str, OAuthErrorCode] = {
@@ -112,9 +112,9 @@ async def build_token_response(
 
 @router.post("/revoke", response_class=Response)
 async def revoke_token(
-    session: DatabaseSession, form: Annotated[RevocationRequest, Form()]
+    context: Context, session: DatabaseSession, form: Annotated[RevocationRequest, Form()]
 ) -> None:
-    """End the session of a refresh token. An unknown token is not an error (RFC 7009)."""
-    family = await lock_token_family(session, form.token)
-    if family is not None:
-        await revoke_session(session, family.auth_session_id)
+    """End the session of a refresh or access token. An unknown token is no error (RFC 7009)."""
+    auth_session_id = await find_auth_session_id(session, context.settings, form.token)
+    if auth_session_id is not None:
+        await revoke_session(session, auth_session_id)
