@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import delete
 
 from counterdesk.models.staff import StaffUser, StoreAccess
-from tests.support.login import exchange_code, get_authorization_code, get_profile
+from tests.support.login import CODE_VERIFIER, exchange_code, get_authorization_code, get_profile
 
 
 @pytest.fixture
@@ -57,6 +57,12 @@ async def test_invalid_exchange_gets_oauth_error(client, code, fields, error):
     response = await exchange_code(client, code, **fields)
 
     assert (response.status_code, response.json()["error"]) == (400, error)
+
+
+async def test_redirect_uri_may_be_left_out(client, code):
+    form = {"grant_type": "authorization_code", "code": code, "code_verifier": CODE_VERIFIER}
+
+    assert (await client.post("/auth/token", data=form)).status_code == 200
 
 
 async def test_wrong_verifier_does_not_use_up_the_code(client, code):

@@ -108,7 +108,7 @@ async def test_typed_email_is_kept_as_text(client):
         ("response_type", "token"),
         ("code_challenge_method", "plain"),
         ("code_challenge", "short"),
-        ("state", ""),
+        ("state", "line\nbreak"),
     ],
 )
 async def test_invalid_authorization_request_gets_error_page(client, parameter, value):

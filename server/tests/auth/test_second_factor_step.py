@@ -4,6 +4,9 @@ import time
 import pytest
 
 from tests.support.login import (
+    AUTHORIZATION_PARAMETERS,
+    EMAIL,
+    PASSWORD,
     TOTP,
     get_code_page_url,
     get_field_error,
@@ -25,6 +28,20 @@ async def test_redirect_returns_state_unchanged(client):
     response = await submit_both_factors(client, state="a b&c=d#e")
 
     assert get_redirect_parameters(response)["state"] == "a b&c=d#e"
+
+
+async def test_state_and_response_type_may_be_left_out(client):
+    parameters = AUTHORIZATION_PARAMETERS.copy()
+    del parameters["state"], parameters["response_type"]
+    password_response = await client.post(
+        "/auth/authorize", params=parameters, data={"email": EMAIL, "password": PASSWORD}
+    )
+
+    response = await client.post(
+        password_response.headers["location"], data={"one_time_code": TOTP.now()}
+    )
+
+    assert list(get_redirect_parameters(response)) == ["code"]
 
 
 async def test_code_may_contain_a_space(client):

@@ -39,12 +39,15 @@ def create_authorization_code(session: AsyncSession, login: PendingLogin) -> str
 async def redeem_authorization_code(
     session: AsyncSession, *, code: str, code_verifier: str, redirect_uri: str
 ) -> tuple[AuthSession, str] | None:
-    """Return a new session and its refresh token, or None when the code is rejected."""
+    """Return a new session and its refresh token, or None when the code is rejected.
+
+    redirect_uri may be empty, because code_verifier already identifies the app.
+    """
     stored_code = await session.get(AuthorizationCode, hash_token(code), with_for_update=True)
     if (
         stored_code is None
         or stored_code.expires_at <= get_current_time()
-        or stored_code.redirect_uri != redirect_uri
+        or redirect_uri not in ("", stored_code.redirect_uri)
         or not hmac.compare_digest(
             stored_code.code_challenge, compute_code_challenge(code_verifier)
         )

@@ -10,14 +10,15 @@ from counterdesk.core.dependencies import Context
 from counterdesk.core.errors import InvalidFieldError
 
 ClientId = Literal["counterdesk-app"]
-PrintableAscii = Annotated[str, Field(pattern=r"^[ -~]+$", max_length=1000)]
+PrintableAscii = Annotated[str, Field(pattern=r"^[ -~]*$", max_length=1000)]
 
 
 class AuthorizationRequest(BaseModel):
     response_type: Literal["code"] = "code"
     client_id: ClientId
     redirect_uri: PrintableAscii
-    state: PrintableAscii
+    # Optional in OAuth 2.0. PKCE already binds the code to the app that asked for it.
+    state: PrintableAscii = ""
     code_challenge: str = Field(pattern=r"^[A-Za-z0-9_-]{43}$")
     code_challenge_method: Literal["S256"]
 
@@ -46,4 +47,5 @@ def build_login_url(*, redirect_uri: str, state: str, code_challenge: str) -> st
 
 def build_redirect_url(redirect_uri: str, *, code: str, state: str) -> str:
     separator = "&" if "?" in redirect_uri else "?"
-    return f"{redirect_uri}{separator}{urlencode({'code': code, 'state': state})}"
+    parameters = {"code": code, "state": state} if state else {"code": code}
+    return f"{redirect_uri}{separator}{urlencode(parameters)}"
