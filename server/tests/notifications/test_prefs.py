@@ -21,6 +21,23 @@ async def test_last_saved_prefs_are_returned(agent_client):
     assert await get_prefs(agent_client) == {**DEFAULT_PREFS, **fields}
 
 
+async def test_time_zone_that_is_left_out_is_kept(agent_client):
+    await put_prefs(agent_client, timeZone="Europe/London")
+    toggles = {"newTickets": False, "repliesMine": True, "assignments": True}
+
+    response = await agent_client.put("/me/notification-prefs", json=toggles)
+
+    assert response.json() == {**DEFAULT_PREFS, **toggles, "timeZone": "Europe/London"}
+
+
+async def test_quiet_start_without_an_end_field_is_refused(agent_client):
+    fields = {"newTickets": True, "repliesMine": True, "assignments": True, "quietStart": "22:00"}
+
+    response = await agent_client.put("/me/notification-prefs", json=fields)
+
+    assert get_invalid_fields(response) == ["quietEnd"]
+
+
 async def test_prefs_belong_to_one_user(agent_client, other_agent_client):
     await put_prefs(agent_client, newTickets=False)
 

@@ -29,8 +29,7 @@ async def get_notification_prefs(
 async def update_notification_prefs(
     session: DatabaseSession, user: CurrentUser, update: NotificationPrefsUpdate
 ) -> NotificationPrefsResponse:
-    await save_prefs(session, user.id, update)
-    return NotificationPrefsResponse.model_validate(update)
+    return NotificationPrefsResponse.model_validate(await save_prefs(session, user.id, update))
 
 
 @router.put("/device", status_code=HTTPStatus.NO_CONTENT)

@@ -1,8 +1,9 @@
 """Who gets a push, and what it says."""
 
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+from counterdesk.core.errors import InvalidFieldError
 from counterdesk.core.text import collapse_whitespace, truncate_text
 from counterdesk.models.notification import NotificationPrefs
 from counterdesk.models.outbox import PushTrigger
@@ -23,6 +24,13 @@ def is_trigger_enabled(prefs: NotificationPrefs, trigger: PushTrigger) -> bool:
             return prefs.assignments
         case PushTrigger.DELIVERY_FAILURE:
             return True
+
+
+def check_quiet_hours(start: time | None, end: time | None) -> None:
+    if (start is None) != (end is None):
+        raise InvalidFieldError("quietEnd", "Quiet hours need both a start and an end time.")
+    if start is not None and start == end:
+        raise InvalidFieldError("quietEnd", "Quiet hours can't start and end at the same time.")
 
 
 def is_in_quiet_hours(prefs: NotificationPrefs, now: datetime) -> bool:

@@ -6,9 +6,7 @@ from pydantic import (
     AfterValidator,
     Field,
     PlainSerializer,
-    ValidationInfo,
     WithJsonSchema,
-    field_validator,
 )
 
 from counterdesk.core.schemas import RequestSchema, ResponseSchema, TimeZoneName
@@ -42,21 +40,11 @@ class NotificationPrefsUpdate(RequestSchema):
     new_tickets: bool
     replies_mine: bool
     assignments: bool
-    quiet_start: TimeOfDay | None
-    quiet_end: TimeOfDay | None
-    time_zone: TimeZoneName
-
-    @field_validator("quiet_end")
-    @classmethod
-    def check_quiet_hours(cls, quiet_end: time | None, info: ValidationInfo) -> time | None:
-        if "quiet_start" not in info.data:
-            return quiet_end
-        quiet_start = info.data["quiet_start"]
-        if (quiet_start is None) != (quiet_end is None):
-            raise ValueError("Quiet hours need both a start and an end time.")
-        if quiet_start is not None and quiet_start == quiet_end:
-            raise ValueError("Quiet hours can't start and end at the same time.")
-        return quiet_end
+    quiet_start: TimeOfDay | None = None
+    quiet_end: TimeOfDay | None = None
+    time_zone: TimeZoneName | None = Field(
+        default=None, description="Of the quiet hours. If absent, the stored one, at first UTC."
+    )
 
 
 class DeviceRegistration(RequestSchema):
