@@ -4,7 +4,7 @@ from urllib.parse import unquote
 from uuid import UUID
 
 import aiofiles.os
-from fastapi import APIRouter, Depends, Path, Request
+from fastapi import APIRouter, Path, Request
 from fastapi.responses import FileResponse
 from starlette.datastructures import UploadFile
 
@@ -18,7 +18,8 @@ from counterdesk.attachments.rules import (
 from counterdesk.attachments.schemas import BINARY_SCHEMA, AttachmentResponse
 from counterdesk.attachments.service import AttachmentNotFoundError, get_accessible_attachment
 from counterdesk.attachments.storage import get_attachment_path
-from counterdesk.auth.current_user import CurrentUser, Principal, bearer_scheme, get_current_user
+from counterdesk.auth.current_user import CurrentUser
+from counterdesk.auth.detached_user import DetachedUser
 from counterdesk.core.dependencies import Context, DatabaseSession
 from counterdesk.core.errors import InvalidFieldError, NotFoundError
 
@@ -44,14 +45,6 @@ DOWNLOAD_HEADERS = {
 router = APIRouter(tags=["attachments"])
 
 
-async def get_uploader(
-    context: Context, token: Annotated[str, Depends(bearer_scheme)]
-) -> Principal:
-    """Authenticate in a transaction of its own, so that a slow upload holds no connection."""
-    async with context.begin_transaction() as session:
-        return await get_current_user(context, session, token)
-
-
 @router.post(
     "/attachments",
     status_code=HTTPStatus.CREATED,
@@ -59,7 +52,7 @@ async def get_uploader(
     openapi_extra={"requestBody": UPLOAD_REQUEST_BODY},
 )
 async def upload_attachment(
-    request: Request, context: Context, user: Annotated[Principal, Depends(get_uploader)]
+    request: Request, context: Context, user: DetachedUser
 ) -> AttachmentResponse:
     """Store a file for a message that is sent within 24 hours."""
     async with request.form(max_files=1, max_fields=1) as form:

@@ -1,4 +1,4 @@
-"""The current user, for a route that waits on another service and must hold no connection."""
+"""The current user, for a route that waits on an upload or a service and holds no connection."""
 
 from typing import Annotated
 

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, computed_field
 
+from counterdesk.attachments.rules import MAX_UPLOAD_COUNT
 from counterdesk.attachments.schemas import AttachmentResponse
 from counterdesk.core.schemas import (
     MessageBody,
@@ -18,8 +19,6 @@ from counterdesk.models.staff import StaffRole
 from counterdesk.models.store import RequesterKind
 from counterdesk.models.ticket import TicketChannel, TicketPriority, TicketStatus
 from counterdesk.tickets.rules import get_allowed_statuses, get_overdue_time
-
-MAX_ATTACHMENTS_PER_MESSAGE = 10
 
 
 class TicketResponse(ResponseSchema):
@@ -140,7 +139,7 @@ class MessageCreate(RequestSchema):
     ai_assisted: bool = False
     status: TicketStatus | None = None
     assign_to_me: bool = Field(default=False, description="Takes the ticket if it is unassigned.")
-    attachment_ids: list[UUID] = Field(default=[], max_length=MAX_ATTACHMENTS_PER_MESSAGE)
+    attachment_ids: list[UUID] = Field(default=[], max_length=MAX_UPLOAD_COUNT)
     last_seen_message_id: UUID | None = None
     draft_updated_at: UtcTime | None = None
 
