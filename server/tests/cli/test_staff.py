@@ -24,6 +24,23 @@ async def test_store_option_takes_an_id_or_a_name(cli, store):
     assert invited["stores"] == ["Store A", "Store B"]
 
 
+async def test_store_option_takes_several_values(cli):
+    invited = await cli.read_json(f"{INVITE} --store 'Store A' 'Store B' --role lead")
+
+    assert invited["stores"] == ["Store A", "Store B"]
+
+
+async def test_unquoted_name_is_refused(cli):
+    message = await cli.read_error(f"staff invite {EMAIL} --name Test Agent --all-stores")
+
+    assert "unexpected argument 'Agent'" in message
+
+
+@pytest.mark.parametrize("command_line", ["--json staff list", "staff --json list"])
+async def test_json_option_can_precede_the_command(cli, command_line):
+    assert (await cli.run(command_line)).output == "[]\n"
+
+
 async def test_all_stores_excludes_later_stores(cli):
     await cli.read_json(f"{INVITE} --all-stores")
 

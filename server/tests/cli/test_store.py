@@ -87,6 +87,15 @@ async def test_staff_option_grants_access(cli):
     assert (await cli.read_json("staff list"))[0]["stores"] == ["Shop"]
 
 
+async def test_staff_option_takes_several_values(cli):
+    await cli.read_json("staff invite agent@example.com --name Agent")
+    await cli.read_json("staff invite lead@example.com --name Lead")
+
+    await cli.read_json("store create Shop --staff agent@example.com lead@example.com")
+
+    assert (await cli.read_json("store list"))[0]["staffCount"] == 2
+
+
 async def test_failed_create_stores_nothing(cli):
     await cli.read_error("store create Shop --staff nobody@example.com")
 

@@ -6,7 +6,7 @@ from typing import Any
 import typer
 from typer.core import TyperGroup
 
-from counterdesk.cli.output import exit_with_error
+from counterdesk.cli.output import JSON_OPTION_NAME, exit_with_error
 
 # Each command is the `app` of the module counterdesk.cli.<command>.
 COMMAND_SUMMARIES = {
@@ -21,6 +21,12 @@ COMMAND_SUMMARIES = {
 
 class RootCommand(TyperGroup):
     """Imports only the command that runs, for a fast start, and reports errors in one line."""
+
+    def parse_args(self, ctx: Any, args: list[str]) -> list[str]:
+        # --json is an option of each command, and operators also write it before the command.
+        if JSON_OPTION_NAME in args and "--" not in args:
+            args = [*(arg for arg in args if arg != JSON_OPTION_NAME), JSON_OPTION_NAME]
+        return super().parse_args(ctx, args)
 
     def resolve_command(self, ctx: Any, args: list[str]) -> tuple[str | None, Any, list[str]]:
         name, _, remaining_args = super().resolve_command(ctx, args)

@@ -7,7 +7,8 @@ from typing import Annotated, NoReturn
 import typer
 
 Record = Mapping[str, object]
-JsonOption = Annotated[bool, typer.Option("--json", help="Print JSON instead of a table.")]
+JSON_OPTION_NAME = "--json"
+JsonOption = Annotated[bool, typer.Option(JSON_OPTION_NAME, help="Print JSON instead of a table.")]
 
 
 def exit_with_error(message: str, exit_code: int = 1) -> NoReturn:

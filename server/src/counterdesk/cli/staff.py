@@ -10,6 +10,7 @@ from counterdesk.administration import access, staff
 from counterdesk.administration.queries import StaffSummary, list_staff_summaries
 from counterdesk.administration.stores import get_store
 from counterdesk.auth.invites import INVITE_LIFETIME, create_invite
+from counterdesk.cli.list_options import ALLOW_EXTRA_ARGUMENTS, get_option_values
 from counterdesk.cli.output import JsonOption, Record, print_record, print_records
 from counterdesk.cli.runtime import begin_transaction, create_command_app, run_in_event_loop
 from counterdesk.core.settings import DatabaseSettings, ReleaseSettings
@@ -21,7 +22,7 @@ INVITE_HINT = (
 )
 
 StoresOption = Annotated[
-    list[str] | None, typer.Option("--store", metavar="STORE", help="An id or name. Repeatable.")
+    list[str] | None, typer.Option("--store", metavar="STORE...", help="Ids or names.")
 ]
 AllStoresOption = Annotated[
     bool, typer.Option("--all-stores", help="Each store that exists now, but no later one.")
@@ -35,11 +36,11 @@ class InviteSettings(DatabaseSettings):
 
 
 async def resolve_store_ids(
-    session: AsyncSession, references: list[str] | None, all_stores: bool
+    session: AsyncSession, references: list[str], all_stores: bool
 ) -> list[UUID]:
     if all_stores:
         return list(await session.scalars(select(Store.id)))
-    return [(await get_store(session, reference)).id for reference in references or []]
+    return [(await get_store(session, reference)).id for reference in references]
 
 
 def require_store_option(references: list[str] | None, all_stores: bool) -> None:
@@ -64,9 +65,10 @@ async def load_staff_record(session: AsyncSession, user: StaffUser) -> Record:
     return build_staff_record(summary)
 
 
-@app.command("invite")
+@app.command("invite", context_settings=ALLOW_EXTRA_ARGUMENTS)
 @run_in_event_loop
 async def invite_staff_user(
+    ctx: typer.Context,
     email: str,
     name: Annotated[str, typer.Option(help="The name that colleagues and requesters see.")],
     role: StaffRole = StaffRole.AGENT,
@@ -77,7 +79,7 @@ async def invite_staff_user(
     """Create a staff user, and print the link that sets up their login."""
     public_url = str(InviteSettings().public_url)
     async with begin_transaction() as session:
-        store_ids = await resolve_store_ids(session, stores, all_stores)
+        store_ids = await resolve_store_ids(session, get_option_values(ctx, stores), all_stores)
         user = await staff.create_staff_user(
             session, email=email, name=name, role=role, store_ids=store_ids
         )
@@ -119,9 +121,10 @@ async def update_staff_user(
     print_record(record, as_json=as_json)
 
 
-@app.command("grant")
+@app.command("grant", context_settings=ALLOW_EXTRA_ARGUMENTS)
 @run_in_event_loop
 async def grant_store_access(
+    ctx: typer.Context,
     email: str,
     stores: StoresOption = None,
     all_stores: AllStoresOption = False,
@@ -131,15 +134,16 @@ async def grant_store_access(
     require_store_option(stores, all_stores)
     async with begin_transaction() as session:
         user = await staff.get_staff_user(session, email)
-        store_ids = await resolve_store_ids(session, stores, all_stores)
+        store_ids = await resolve_store_ids(session, get_option_values(ctx, stores), all_stores)
         await access.grant_store_access(session, user, store_ids)
         record = await load_staff_record(session, user)
     print_record(record, as_json=as_json)
 
 
-@app.command("revoke")
+@app.command("revoke", context_settings=ALLOW_EXTRA_ARGUMENTS)
 @run_in_event_loop
 async def revoke_store_access(
+    ctx: typer.Context,
     email: str,
     stores: StoresOption = None,
     all_stores: AllStoresOption = False,
@@ -149,7 +153,7 @@ async def revoke_store_access(
     require_store_option(stores, all_stores)
     async with begin_transaction() as session:
         user = await staff.get_staff_user(session, email)
-        store_ids = await resolve_store_ids(session, stores, all_stores)
+        store_ids = await resolve_store_ids(session, get_option_values(ctx, stores), all_stores)
         await access.revoke_store_access(session, user, store_ids)
         record = await load_staff_record(session, user)
     print_record(record, as_json=as_json)

@@ -6,6 +6,7 @@ from counterdesk.administration import stores
 from counterdesk.administration.access import grant_store_access
 from counterdesk.administration.queries import list_stores_with_staff_counts
 from counterdesk.administration.staff import get_staff_user
+from counterdesk.cli.list_options import ALLOW_EXTRA_ARGUMENTS, get_option_values
 from counterdesk.cli.output import JsonOption, print_record, print_records
 from counterdesk.cli.runtime import begin_transaction, create_command_app, run_in_event_loop
 from counterdesk.models.store import Store
@@ -47,19 +48,21 @@ def print_store(
     print_record(record, as_json=as_json, hint=SECRET_HINT if secrets else None)
 
 
-@app.command("create")
+@app.command("create", context_settings=ALLOW_EXTRA_ARGUMENTS)
 @run_in_event_loop
 async def create_store(
+    ctx: typer.Context,
     name: str,
     inbound_address: InboundAddressOption = None,
     webhook_url: WebhookUrlOption = None,
     fallback: Annotated[bool, typer.Option("--fallback", help=FALLBACK_HELP)] = False,
     staff: Annotated[
-        list[str] | None, typer.Option(metavar="EMAIL", help="Grant access. Repeatable.")
+        list[str] | None, typer.Option(metavar="EMAIL...", help="Grant access.")
     ] = None,
     as_json: JsonOption = False,
 ) -> None:
     """Create a store, and print its intake key once."""
+    staff_emails = get_option_values(ctx, staff)
     async with begin_transaction() as session:
         created = await stores.create_store(
             session,
@@ -68,7 +71,7 @@ async def create_store(
             webhook_url=webhook_url,
             is_fallback=fallback,
         )
-        for email in staff or []:
+        for email in staff_emails:
             user = await get_staff_user(session, email)
             await grant_store_access(session, user, [created.store.id])
     print_store(
