@@ -7,6 +7,7 @@ from starlette.routing import Route
 
 from counterdesk.auth.second_factor import encrypt_totp_secret
 from counterdesk.models.account import Account
+from counterdesk.models.ticket import TicketChannel
 from tests.support.api import send_message
 from tests.support.asgi_server import serve_asgi
 
@@ -95,3 +96,12 @@ async def test_store_with_only_deactivated_staff_is_reported(cli, factory, other
     await factory.update_row(await factory.create_staff_user(other_store), active=False)
 
     assert (await cli.read_json("status"))["storesWithoutStaff"] == ["Store B"]
+
+
+@pytest.mark.usefixtures("agent")
+async def test_webhook_ticket_of_a_store_without_a_webhook_is_a_warning(cli, factory, store):
+    await factory.create_ticket(store, channel=TicketChannel.WEBHOOK)
+
+    [warning] = (await cli.read_json("status"))["warnings"]
+
+    assert warning.startswith("Stores with webhook tickets and no webhook URL: Store A.")

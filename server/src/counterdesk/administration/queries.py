@@ -14,6 +14,7 @@ from counterdesk.models.base import get_current_time
 from counterdesk.models.outbox import OutboxEntry, OutboxKind
 from counterdesk.models.staff import StaffUser, StoreAccess
 from counterdesk.models.store import Store
+from counterdesk.models.ticket import UNRESOLVED_STATUSES, Ticket, TicketChannel
 
 LoginState = Literal["ready", "invited", "needs reset-login"]
 
@@ -41,6 +42,19 @@ async def list_stores_with_staff_counts(session: AsyncSession) -> list[tuple[Sto
     )
     rows = await session.execute(select(Store, staff_count).order_by(Store.name))
     return [(store, count) for store, count in rows]
+
+
+async def list_store_names_missing_webhook(session: AsyncSession) -> list[str]:
+    """List the stores that have no webhook URL for the replies to their unresolved tickets."""
+    origin_store_ids = select(Ticket.origin_store_id).where(
+        Ticket.channel == TicketChannel.WEBHOOK, Ticket.status.in_(UNRESOLVED_STATUSES)
+    )
+    names = await session.scalars(
+        select(Store.name)
+        .where(Store.webhook_url.is_(None), Store.id.in_(origin_store_ids))
+        .order_by(Store.name)
+    )
+    return list(names)
 
 
 def get_login_state(account: Account, invite_expires_at: datetime | None) -> LoginState:

@@ -3,7 +3,11 @@
 import asyncio
 from datetime import timedelta
 
-from counterdesk.administration.queries import get_outbox_backlogs, list_stores_with_staff_counts
+from counterdesk.administration.queries import (
+    get_outbox_backlogs,
+    list_store_names_missing_webhook,
+    list_stores_with_staff_counts,
+)
 from counterdesk.cli.runtime import begin_transaction
 from counterdesk.cli.service_checks import SERVICE_CHECKS, CheckResult, run_check
 from counterdesk.core.schemas import ResponseSchema
@@ -65,11 +69,17 @@ async def add_outbox_status(report: StatusReport) -> CheckResult:
 async def add_store_status(report: StatusReport, settings: Settings) -> None:
     async with begin_transaction() as session:
         rows = await list_stores_with_staff_counts(session)
+        names_missing_webhook = await list_store_names_missing_webhook(session)
     report.stores_without_staff = [
         store.name for store, staff_count in rows if store.active and staff_count == 0
     ]
     if report.stores_without_staff:
         report.warnings.append(f"Stores with no staff: {', '.join(report.stores_without_staff)}.")
+    if names_missing_webhook:
+        report.warnings.append(
+            f"Stores with webhook tickets and no webhook URL: {', '.join(names_missing_webhook)}. "
+            "Run `counterdesk store update STORE --webhook-url URL`."
+        )
     if settings.imap_url is not None and not any(store.is_fallback for store, _ in rows):
         report.warnings.append(
             "No fallback store, so unmatched mail is set aside. "
