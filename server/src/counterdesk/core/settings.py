@@ -4,6 +4,7 @@ from ipaddress import ip_address
 from pathlib import Path
 from typing import Annotated
 
+import email_validator
 from pydantic import (
     AnyHttpUrl,
     AnyUrl,
@@ -14,6 +15,9 @@ from pydantic import (
     field_validator,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+# Lets MAIL_FROM use the .test domain, as staging systems do. NameEmail has no option for it.
+email_validator.TEST_ENVIRONMENT = True
 
 SecretKey = Annotated[SecretStr, Field(min_length=32)]
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
