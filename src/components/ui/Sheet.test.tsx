@@ -48,6 +48,33 @@ it('presents a child sheet over its parent', async () => {
   expect(screen.getByText('Child')).toBeOnTheScreen();
 });
 
+it('stays presented until its child sheet has left', async () => {
+  const onHidden = jest.fn();
+  const buildSheets = (isParentVisible: boolean, isChildVisible: boolean) => (
+    <Sheet
+      isVisible={isParentVisible}
+      title="Parent"
+      onClose={jest.fn()}
+      onHidden={() => onHidden('Parent')}
+    >
+      <Sheet
+        isVisible={isChildVisible}
+        title="Child"
+        onClose={jest.fn()}
+        onHidden={() => onHidden('Child')}
+      />
+    </Sheet>
+  );
+  const { rerender } = await renderWithStore(buildSheets(true, true));
+  await finishSheetAnimations();
+
+  await rerender(buildSheets(false, false));
+  await finishSheetAnimations();
+  await finishSheetAnimations();
+
+  expect(onHidden.mock.calls).toEqual([['Child'], ['Parent']]);
+});
+
 it('calls onHidden once, after it has left', async () => {
   const onHidden = jest.fn();
   const { rerender } = await renderFirstSheet();

@@ -1,11 +1,15 @@
-import { NavigationContext } from '@react-navigation/native';
-import { type ReactElement, use, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, Pressable, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { DURATIONS_MS } from '@/constants/theme';
-import { createModalQueue, ModalQueueContext, useModalQueue } from '@/hooks/useModalQueue';
+import {
+  createModalQueue,
+  ModalQueueContext,
+  useFirstModal,
+  useModalQueue,
+} from '@/hooks/useModalQueue';
 import { useStyles } from '@/hooks/useTheme';
 
 import { getStyles } from './Sheet.styles';
@@ -28,9 +32,9 @@ export interface SheetProps extends SheetPanelProps {
  * over another, render it among the other's children.
  */
 export function Sheet({ onHidden, ...modalProps }: SheetProps): ReactElement | null {
-  const { isPresented, markDismissed } = useModalQueue(modalProps.isVisible);
+  const { isPresented, markDismissed } = useModalQueue(modalProps.isVisible, modalProps.onClose);
 
-  // The panel avoids only a keyboard that opens after it has mounted.
+  // The keyboard of a field below the sheet would cover it.
   useEffect(() => {
     if (modalProps.isVisible) {
       Keyboard.dismiss();
@@ -56,8 +60,8 @@ function SheetModal({ isVisible, onHidden, ...panelProps }: SheetProps): ReactEl
   const styles = useStyles(getStyles);
   const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
-  const navigation = use(NavigationContext);
   const [childQueue] = useState(createModalQueue);
+  const hasChildModal = useFirstModal(childQueue) !== undefined;
   const [isHidden, setIsHidden] = useState(false);
 
   const notifyHidden = useEffectEvent(() => {
@@ -72,15 +76,13 @@ function SheetModal({ isVisible, onHidden, ...panelProps }: SheetProps): ReactEl
     return () => clearTimeout(timer);
   }, [isHidden]);
 
-  // A modal would cover the screen that a notification tap navigates to.
-  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
-
   const inDuration = isMotionReduced ? REDUCED_MOTION_DURATION_MS : DURATIONS_MS.sheetIn;
   const outDuration = isMotionReduced ? REDUCED_MOTION_DURATION_MS : DURATIONS_MS.sheetOut;
 
   return (
     <Modal
-      isVisible={isVisible}
+      // iOS cannot dismiss a modal until the one that it presents has left.
+      isVisible={isVisible || hasChildModal}
       aria-label={title}
       style={styles.modal}
       deviceWidth={width}

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act } from '@testing-library/react-native';
 
+import { nestedModals } from '@/hooks/useModalQueue';
 import { navigationRef } from '@/navigation/navigationRef';
 import { startNotifications } from '@/services/notifications/startNotifications';
 import { sessionEnded } from '@/store/actions';
@@ -110,4 +111,17 @@ it('shows a banner for every ticket but the one on screen', async () => {
   const { shouldShowPush } = await launchApp({ launchTicketId: 'A' });
 
   expect(['A', 'B', null].filter(shouldShowPush)).toEqual(['B', null]);
+});
+
+it('closes a nested modal, and navigates only once it has left', async () => {
+  const close = jest.fn();
+  const removeModal = nestedModals.enqueue({ id: 'picker', close });
+  const { tapNotification } = await launchApp();
+
+  await tapNotification('A');
+  expect(close).toHaveBeenCalledTimes(1);
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Inbox');
+
+  await act(async () => removeModal());
+  await expectTicketAboveInbox('A');
 });
