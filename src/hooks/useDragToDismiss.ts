@@ -3,7 +3,6 @@ import { Animated, type GestureResponderHandlers, PanResponder } from 'react-nat
 
 import { DURATIONS_MS } from '@/constants/theme';
 
-const DRAG_SLOP = 6;
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 0.8;
 
@@ -23,7 +22,8 @@ export function useDragToDismiss(onDismiss: () => void): {
     }
 
     return PanResponder.create({
-      onMoveShouldSetPanResponder: (_event, { dy }) => dy > DRAG_SLOP,
+      // A Modal claims each unclaimed touch at its start, and its children are then not asked on move.
+      onStartShouldSetPanResponder: () => true,
       onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(0, dy)),
       onPanResponderRelease: (_event, { dy, vy }) => {
         if (dy > DISMISS_DISTANCE || vy > DISMISS_VELOCITY) {
