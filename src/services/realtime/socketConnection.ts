@@ -40,6 +40,8 @@ export function openSocketConnection(options: ConnectionOptions): SocketConnecti
     clearTimeout(timerId);
     socket.onmessage = null;
     socket.onclose = null;
+    // Android ignores `close()` during the handshake, and opens the socket anyway.
+    socket.onopen = () => socket.close();
     socket.close();
     resolveClosed(closeCode);
   }
