@@ -1,4 +1,5 @@
 import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { deviceNotifications } from './notifications';
 
@@ -9,6 +10,7 @@ jest.mock('expo-notifications', () => ({
   dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
 }));
 
 const expoNotifications = jest.mocked(ExpoNotifications);
@@ -42,4 +44,11 @@ it('dismisses by tag a push that Android displayed by itself', async () => {
   expect(expoNotifications.dismissNotificationAsync.mock.calls).toEqual([
     ['expo-notifications://foreign_notifications?tag=A&id=0'],
   ]);
+});
+
+it('clears the badge only on iOS, because on Android that dismisses every notification', async () => {
+  await deviceNotifications.setBadgeCount(0);
+
+  const expectedCalls = Platform.select({ ios: [[0]], android: [] });
+  expect(expoNotifications.setBadgeCountAsync.mock.calls).toEqual(expectedCalls);
 });

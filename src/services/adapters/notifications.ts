@@ -108,6 +108,7 @@ export const deviceNotifications: Notifications = {
   },
 
   async setBadgeCount(count) {
-    await ExpoNotifications.setBadgeCountAsync(count);
+    // Android launchers count the notifications, and a count of 0 would dismiss all of them.
+    if (Platform.OS === 'ios') await ExpoNotifications.setBadgeCountAsync(count);
   },
 };
