@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
 import * as Sharing from 'expo-sharing';
+import { Platform } from 'react-native';
 
 export type FileSource = 'camera' | 'photos' | 'files';
 export type FileInfo = { fileName: string; contentType: string; sizeBytes: number };
@@ -31,6 +32,8 @@ export interface Files {
 
 const BINARY_CONTENT_TYPE = 'application/octet-stream';
 
+// expo-file-system leaves these unescaped in a file's URI, which Android then refuses to parse.
+const URI_UNSAFE_PATTERN = /[[\]|]/g;
 const IMAGE_OPTIONS: ImagePicker.ImagePickerOptions = {
   mediaTypes: 'images',
   quality: 0.8,
@@ -52,6 +55,16 @@ function describeFile(uri: string, fileName?: string | null, contentType?: strin
   };
 }
 
+function describeImage({ uri, fileName, mimeType }: ImagePicker.ImagePickerAsset): PickedFile {
+  const image = describeFile(uri, fileName, mimeType);
+  if (Platform.OS !== 'android' || mimeType === 'image/png' || mimeType === 'image/jpeg') {
+    return image;
+  }
+  // Android re-encodes any other format as JPEG, but reports the name and type of the original.
+  const stem = image.fileName.replace(/\.\w+$/, '');
+  return { ...image, fileName: `${stem}.jpg`, contentType: 'image/jpeg' };
+}
+
 async function launchCamera(): Promise<ImagePicker.ImagePickerResult> {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new CameraPermissionError('The camera permission is not granted.');
@@ -67,9 +80,7 @@ export const deviceFiles: Files = {
     const { assets } = await (source === 'camera'
       ? launchCamera()
       : ImagePicker.launchImageLibraryAsync({ ...IMAGE_OPTIONS, allowsMultipleSelection: true }));
-    return (assets ?? []).map(({ uri, fileName, mimeType }) =>
-      describeFile(uri, fileName, mimeType),
-    );
+    return (assets ?? []).map(describeImage);
   },
 
   async keepCopy(id, { uri }) {
@@ -94,7 +105,7 @@ export const deviceFiles: Files = {
   },
 
   async openFile({ id, url, headers, fileName, contentType, sizeBytes }) {
-    const file = new File(getDownloadDirectory(), id, fileName);
+    const file = new File(getDownloadDirectory(), id, fileName.replace(URI_UNSAFE_PATTERN, '_'));
     // An interrupted download leaves a shorter file.
     if (!file.exists || file.size !== sizeBytes) {
       file.parentDirectory.create({ idempotent: true, intermediates: true });
