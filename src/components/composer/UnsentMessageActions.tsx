@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { DeliveryLabel } from '@/components/thread/DeliveryLabel';
 import { AppText, Button, Icon, TextButton } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStyles } from '@/hooks/useTheme';
 import { moveToComposer } from '@/services/sending/editUnsentMessage';
 import { retryUnsentMessage, sendHeldMessage } from '@/services/sending/submitMessage';
@@ -20,6 +21,7 @@ export function UnsentMessageActions({ message }: { message: UnsentMessage }): R
   const isOnline = useAppSelector(selectIsOnline);
   const { clientMessageId, state, errorMessage } = message;
   const editMessage = () => dispatch(moveToComposer(clientMessageId));
+  useAnnouncement(state === 'sending' ? null : 'Your message was not sent');
 
   if (state === 'sending') return <DeliveryLabel state="sending" />;
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Icon } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStyles } from '@/hooks/useTheme';
 import type { Viewer } from '@/store/slices/presenceSlice';
 
@@ -18,13 +19,15 @@ function describeViewers([first, second, ...others]: Viewer[]): string {
 /** Names the colleagues on the ticket. Those who are replying take precedence. */
 export function PresenceBar({ viewers }: { viewers: Viewer[] }): ReactElement | null {
   const styles = useStyles(getStyles);
-  if (viewers.length === 0) return null;
 
   const replyingViewers = viewers.filter(({ activity }) => activity === 'replying');
   const isReplying = replyingViewers.length > 0;
+  useAnnouncement(isReplying ? describeViewers(replyingViewers) : null);
+  if (viewers.length === 0) return null;
+
   const color = isReplying ? 'warning' : 'textMuted';
   return (
-    <View aria-live="polite" style={[styles.bar, isReplying && styles.replying]}>
+    <View style={[styles.bar, isReplying && styles.replying]}>
       <Icon icon={isReplying ? PenLine : Eye} color={color} size={14} />
       <AppText variant="meta" weight="600" color={color} numberOfLines={2} style={styles.text}>
         {describeViewers(isReplying ? replyingViewers : viewers)}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { type Tone, TONES } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStyles, useToneColors } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -30,6 +31,7 @@ export function Banner({
   const styles = useStyles(getStyles);
   const { background } = useToneColors(tone);
   const color = TONES[tone].foreground;
+  useAnnouncement(tone === 'danger' ? title : null);
 
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: background }, style]}>

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -25,6 +26,7 @@ export function TextField({
   const styles = useStyles(getStyles);
   const [isFocused, setIsFocused] = useState(false);
   const helperText = error || hint;
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -51,7 +53,7 @@ export function TextField({
         {...inputProps}
       />
       {helperText ? (
-        <AppText variant="meta" color={error ? 'danger' : 'textMuted'} aria-live="polite">
+        <AppText variant="meta" color={error ? 'danger' : 'textMuted'}>
           {helperText}
         </AppText>
       ) : null}

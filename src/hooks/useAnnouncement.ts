@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/**
+ * Has the screen reader speak `text` when it appears or changes. On a phone the `alert` role
+ * announces nothing, and only Android has live regions.
+ */
+export function useAnnouncement(text: string | null | undefined): void {
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+}
