@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, literal, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from counterdesk.auth.current_user import Principal
+from counterdesk.core.database import match_any_id
 from counterdesk.core.errors import NotFoundError
 from counterdesk.models.staff import StaffUser, StoreAccess
 from counterdesk.models.ticket import Ticket
@@ -20,16 +21,27 @@ class TicketNotFoundError(NotFoundError):
 
 
 def build_store_condition(store_ids: Sequence[UUID]) -> ColumnElement[bool]:
-    return Ticket.store_id == any_(literal(list(store_ids), ARRAY(Uuid)))
+    return match_any_id(Ticket.store_id, list(store_ids))
 
 
 def build_ticket_scope(user: Principal) -> ColumnElement[bool]:
     return build_store_condition(user.store_ids)
 
 
+# The scope for one ticket, in statements that are built once. It takes get_scope_parameters.
+IS_SCOPED_TICKET = and_(
+    Ticket.id == bindparam("ticket_id"),
+    match_any_id(Ticket.store_id, bindparam("store_ids")),
+)
+TICKET_ACCESS_QUERY = select(Ticket.id).where(IS_SCOPED_TICKET)
+
+
+def get_scope_parameters(user: Principal, ticket_id: UUID) -> dict[str, object]:
+    return {"ticket_id": ticket_id, "store_ids": user.store_ids}
+
+
 async def require_ticket_access(session: AsyncSession, user: Principal, ticket_id: UUID) -> None:
-    statement = select(Ticket.id).where(Ticket.id == ticket_id, build_ticket_scope(user))
-    if await session.scalar(statement) is None:
+    if await session.scalar(TICKET_ACCESS_QUERY, get_scope_parameters(user, ticket_id)) is None:
         raise TicketNotFoundError
 
 

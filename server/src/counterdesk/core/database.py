@@ -1,8 +1,22 @@
 """The connection pool and schema migrations."""
 
+from typing import Any
+from uuid import UUID
+
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL, create_engine, make_url
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    BindParameter,
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    create_engine,
+    make_url,
+    type_coerce,
+)
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 POOL_SIZE = 10
@@ -27,6 +41,13 @@ def create_database_engine(database_url: str) -> AsyncEngine:
             "options": "-c timezone=UTC -c jit=off",
         },
     )
+
+
+def match_any_id(
+    column: SQLColumnExpression[Any], ids: list[UUID] | BindParameter[Any]
+) -> ColumnElement[bool]:
+    """Compare with one array parameter. IN would render the statement anew for each list."""
+    return column == any_(type_coerce(ids, ARRAY(Uuid)))
 
 
 def build_alembic_config() -> Config:

@@ -11,10 +11,10 @@ from counterdesk.models.message import DeliveryState, Message
 from counterdesk.models.outbox import PushTrigger
 from counterdesk.models.staff import StaffUser, StoreAccess
 from counterdesk.models.store import Store
-from counterdesk.models.ticket import UNRESOLVED_STATUSES, Ticket, TicketPriority, TicketRead
+from counterdesk.models.ticket import UNRESOLVED_STATUSES, Ticket, TicketPriority
 from counterdesk.notifications.prefs import load_prefs
 from counterdesk.notifications.rules import format_push_body, format_push_title, is_push_allowed
-from counterdesk.tickets.queries import IS_UNREAD, READ_MARK_JOIN
+from counterdesk.tickets.queries import IS_UNREAD
 
 
 async def build_push(
@@ -57,7 +57,6 @@ async def count_unread_tickets(session: AsyncSession, user_id: UUID) -> int:
     statement = (
         select(func.count())
         .join_from(Ticket, StoreAccess, StoreAccess.store_id == Ticket.store_id)
-        .outerjoin(TicketRead, READ_MARK_JOIN)
         .where(StoreAccess.user_id == user_id, Ticket.status.in_(UNRESOLVED_STATUSES), IS_UNREAD)
     )
     return (await session.execute(statement, {"user_id": user_id})).scalar_one()

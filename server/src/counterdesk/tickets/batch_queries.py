@@ -3,14 +3,18 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from counterdesk.core.database import match_any_id
 from counterdesk.models.message import Message
 from counterdesk.models.ticket import Ticket
 from counterdesk.tickets.message_queries import load_message_responses
-from counterdesk.tickets.queries import TICKET_QUERY
+from counterdesk.tickets.queries import TICKET_QUERY, get_row_dicts
 from counterdesk.tickets.schemas import MessageResponse, TicketResponse
+
+TICKETS_BY_ID_QUERY = TICKET_QUERY.where(match_any_id(Ticket.id, bindparam("ids")))
+MESSAGES_BY_ID_QUERY = select(Message).where(match_any_id(Message.id, bindparam("ids")))
 
 
 async def load_tickets_by_id(
@@ -18,8 +22,8 @@ async def load_tickets_by_id(
 ) -> dict[UUID, TicketResponse]:
     if not ticket_ids:
         return {}
-    result = await session.execute(TICKET_QUERY.where(Ticket.id.in_(ticket_ids)))
-    return {row["id"]: TicketResponse.model_validate(dict(row)) for row in result.mappings()}
+    result = await session.execute(TICKETS_BY_ID_QUERY, {"ids": list(ticket_ids)})
+    return {row["id"]: TicketResponse.model_validate(row) for row in get_row_dicts(result)}
 
 
 async def load_messages_by_id(
@@ -27,6 +31,6 @@ async def load_messages_by_id(
 ) -> dict[UUID, MessageResponse]:
     if not message_ids:
         return {}
-    messages = await session.scalars(select(Message).where(Message.id.in_(message_ids)))
+    messages = await session.scalars(MESSAGES_BY_ID_QUERY, {"ids": list(message_ids)})
     responses = await load_message_responses(session, messages.all())
     return {response.id: response for response in responses}

@@ -1,12 +1,13 @@
 """Listing, searching and counting tickets."""
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from counterdesk.auth.current_user import Principal
 from counterdesk.auth.scope import build_ticket_scope
+from counterdesk.core.database import match_any_id
 from counterdesk.core.schemas import Page
-from counterdesk.models.ticket import UNRESOLVED_STATUSES, Ticket, TicketRead
+from counterdesk.models.ticket import UNRESOLVED_STATUSES, Ticket
 from counterdesk.tickets.filters import (
     TicketFilter,
     TicketListParameters,
@@ -14,7 +15,7 @@ from counterdesk.tickets.filters import (
     build_filter_conditions,
 )
 from counterdesk.tickets.paging import PAGE_SIZE, build_cursor_condition, encode_cursor, get_order
-from counterdesk.tickets.queries import IS_UNREAD, READ_MARK_JOIN, USER_TICKET_QUERY
+from counterdesk.tickets.queries import IS_UNREAD, USER_TICKET_QUERY, get_row_dicts
 from counterdesk.tickets.schemas import TicketCounts, TicketListItem
 from counterdesk.tickets.search.matching import find_matching_ticket_ids
 from counterdesk.tickets.search.passages import load_passages
@@ -53,7 +54,7 @@ async def load_items(
         .limit(PAGE_SIZE + 1)
     )
     result = await session.execute(statement, {"user_id": user.id})
-    return [TicketListItem.model_validate(dict(row)) for row in result.mappings()]
+    return [TicketListItem.model_validate(row) for row in get_row_dicts(result)]
 
 
 async def search_items(
@@ -76,7 +77,7 @@ async def search_items(
 
     ticket_ids = await find_matching_ticket_ids(session, query, conditions, parameters.sort)
     if ticket_ids:
-        id_conditions = [build_ticket_scope(user), Ticket.id.in_(ticket_ids)]
+        id_conditions = [build_ticket_scope(user), match_any_id(Ticket.id, ticket_ids)]
         matches = await load_items(session, user, parameters, id_conditions)
         passages = await load_passages(session, query, ticket_ids)
         for item in matches:
@@ -91,9 +92,8 @@ async def count_tickets(
     """Count each segment under the filter. The unread count, which badges show, ignores it."""
     conditions = build_filter_conditions(user, ticket_filter, default_statuses=UNRESOLVED_STATUSES)
     unread_count = (
-        select(func.count())
-        .outerjoin_from(Ticket, TicketRead, READ_MARK_JOIN)
-        .where(and_(build_ticket_scope(user), Ticket.status.in_(UNRESOLVED_STATUSES), IS_UNREAD))
+        select(func.count(Ticket.id))
+        .where(build_ticket_scope(user), Ticket.status.in_(UNRESOLVED_STATUSES), IS_UNREAD)
         .correlate(None)
         .scalar_subquery()
     )

@@ -2,24 +2,30 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from counterdesk.attachments.service import claim_attachments
 from counterdesk.auth.current_user import Principal
+from counterdesk.auth.scope import TicketNotFoundError
 from counterdesk.core.errors import ConflictError, InvalidFieldError
 from counterdesk.core.events import TicketEvent, publish_events
 from counterdesk.drafts.service import blank_draft
 from counterdesk.models.message import AuthorType, DeliveryState, Message, MessageKind
-from counterdesk.models.staff import StaffUser
 from counterdesk.models.ticket import Ticket
-from counterdesk.tickets.assignment import set_assignee
+from counterdesk.tickets.assignment import lock_new_assignee, set_assignee
 from counterdesk.tickets.delivery_state import queue_delivery
 from counterdesk.tickets.locking import lock_user_ticket
 from counterdesk.tickets.rules import DEFAULT_STATUS_AFTER_REPLY
 from counterdesk.tickets.schemas import MessageCreate
 from counterdesk.tickets.status import format_status, require_allowed_status, set_status
 from counterdesk.tickets.thread import append_message
+
+REPEATED_MESSAGE_QUERY = select(Message).where(
+    Message.client_message_id == bindparam("client_message_id"),
+    Message.ticket_id == bindparam("ticket_id"),
+    Message.author_id == bindparam("user_id"),
+)
 
 
 async def send_staff_message(
@@ -58,7 +64,10 @@ async def send_staff_message(
             message_id=message.id,
         )
     if request.assign_to_me and ticket.assignee_id is None:
-        await set_assignee(session, ticket, await session.get_one(StaffUser, user.id), actor=user)
+        assignee = await lock_new_assignee(session, ticket, user.id)
+        if assignee is None:
+            raise TicketNotFoundError
+        await set_assignee(session, ticket, assignee, actor=user)
     if request.draft_updated_at is not None:
         await blank_draft(
             session, user_id=user.id, ticket_id=ticket.id, sent_at=request.draft_updated_at
@@ -70,11 +79,12 @@ async def find_repeated_message(
     session: AsyncSession, user: Principal, ticket: Ticket, request: MessageCreate
 ) -> Message | None:
     message = await session.scalar(
-        select(Message).where(
-            Message.client_message_id == request.client_message_id,
-            Message.ticket_id == ticket.id,
-            Message.author_id == user.id,
-        )
+        REPEATED_MESSAGE_QUERY,
+        {
+            "client_message_id": request.client_message_id,
+            "ticket_id": ticket.id,
+            "user_id": user.id,
+        },
     )
     if message is not None and (message.kind, message.body) != (request.kind, request.body):
         raise ConflictError(

@@ -11,5 +11,7 @@ REPLACEMENTS = str.maketrans("øłđı‘’“”‐–—", "oldi''\"\"---")
 
 
 def fold_text(text: str) -> str:
+    if text.isascii():
+        return text.lower()
     decomposed = unicodedata.normalize("NFKD", text).casefold()
     return unicodedata.normalize("NFC", ACCENT_PATTERN.sub("", decomposed).translate(REPLACEMENTS))

@@ -3,10 +3,11 @@
 from bisect import bisect_right
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from counterdesk.core.database import match_any_id
 from counterdesk.core.text import truncate_text
 from counterdesk.models.message import Message
 from counterdesk.models.search_document import SearchDocument
@@ -18,6 +19,21 @@ from counterdesk.tickets.search.matching import build_scan_condition
 # Little text precedes the match, so that it is visible on a one-line row of a narrow phone.
 MAX_BEFORE_LENGTH = 20
 MAX_AFTER_LENGTH = 100
+
+NEWEST_MATCH_QUERY = (
+    select(SearchDocument.message_id)
+    .ext(distinct_on(SearchDocument.ticket_id))
+    .where(
+        match_any_id(SearchDocument.ticket_id, bindparam("ticket_ids")),
+        SearchDocument.message_id.is_not(None),
+        build_scan_condition(bindparam("folded_query")),
+    )
+    .order_by(SearchDocument.ticket_id, SearchDocument.id.desc())
+)
+MATCHING_TEXT_QUERY = select(
+    Message.ticket_id,
+    func.coalesce(func.left(Message.full_text, MAX_SEARCHABLE_LENGTH), Message.body),
+).where(Message.id.in_(NEWEST_MATCH_QUERY))
 
 
 def find_original_index(text: str, folded_index: int) -> int:
@@ -49,18 +65,6 @@ async def load_passages(
     session: AsyncSession, query: str, ticket_ids: list[UUID]
 ) -> dict[UUID, Passage]:
     """Return, by ticket id, the passage of the newest message that matches."""
-    newest_matches = (
-        select(SearchDocument.message_id)
-        .ext(distinct_on(SearchDocument.ticket_id))
-        .where(
-            SearchDocument.ticket_id.in_(ticket_ids),
-            SearchDocument.message_id.is_not(None),
-            build_scan_condition(fold_text(query)),
-        )
-        .order_by(SearchDocument.ticket_id, SearchDocument.id.desc())
-    )
-    text = func.coalesce(func.left(Message.full_text, MAX_SEARCHABLE_LENGTH), Message.body)
-    rows = await session.execute(
-        select(Message.ticket_id, text).where(Message.id.in_(newest_matches))
-    )
+    parameters = {"ticket_ids": ticket_ids, "folded_query": fold_text(query)}
+    rows = await session.execute(MATCHING_TEXT_QUERY, parameters)
     return {ticket_id: build_passage(message_text, query) for ticket_id, message_text in rows}
