@@ -65,7 +65,8 @@ async def test_android_notification_has_flat_data_and_a_ticket_tag(relay):
     await send_push(relay.url, ANDROID_DEVICE)
 
     [notification] = relay.bodies[0]["notifications"]
-    assert (notification["platform"], notification["data"]) == (2, {"ticketId": str(TICKET_ID)})
+    assert notification["platform"] == 2
+    assert notification["data"] == {"ticketId": str(TICKET_ID), "tag": str(TICKET_ID)}
     assert notification["android"]["notification"] == {
         "channel_id": "tickets",
         "tag": str(TICKET_ID),

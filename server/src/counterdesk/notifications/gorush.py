@@ -116,7 +116,8 @@ def build_android_fields(push: Push) -> dict[str, JsonValue]:
     fields: dict[str, JsonValue] = {"android": {"priority": "high", "notification": notification}}
     if push.ticket_id is not None:
         notification["tag"] = str(push.ticket_id)
-        fields["data"] = {"ticketId": str(push.ticket_id)}
+        # expo-notifications displays a foreground push, and reads its tag from the data.
+        fields["data"] = {"ticketId": str(push.ticket_id), "tag": str(push.ticket_id)}
     return fields
 
 
