@@ -20,6 +20,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     buildNumber: BUILD_NUMBER,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // "Save Image" in the share sheet needs it.
+      NSPhotoLibraryAddUsageDescription: 'Counterdesk saves an image from a ticket when you ask.',
+    },
     // Lets an urgent ticket break through a Focus.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
@@ -67,6 +71,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    // The interface is English, and its swipe actions assume a left-to-right layout.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
   ],
