@@ -887,9 +887,10 @@ export type NotificationPrefsUpdate = {
   newTickets: boolean;
   repliesMine: boolean;
   assignments: boolean;
-  quietStart: string | null;
-  quietEnd: string | null;
-  timeZone: string;
+  quietStart?: string | null;
+  quietEnd?: string | null;
+  /** Of the quiet hours. If absent, the stored one, at first UTC. */
+  timeZone?: string | null;
 };
 export type DevicePlatform = "ios" | "android";
 export type DeviceRegistration = {
