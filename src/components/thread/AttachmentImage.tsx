@@ -1,4 +1,4 @@
-import { Image, type ImageProps, type ImageSource } from 'expo-image';
+import { Image, type ImageSource } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -12,12 +12,14 @@ import { selectIsOnline } from '@/store/slices/connectionSlice';
 import { getStyles } from './AttachmentImage.styles';
 import type { ThreadAttachment } from './threadAttachment';
 
-interface AttachmentImageProps extends Pick<ImageProps, 'contentFit' | 'allowDownscaling'> {
+interface AttachmentImageProps {
   image: ThreadAttachment;
+  /** Shows the whole image, with detail to zoom into. Otherwise it is cropped to fill. */
+  isZoomable?: boolean;
 }
 
 /** Fills its parent with the image, a spinner, or a notice that the image cannot be shown. */
-export function AttachmentImage({ image, ...imageProps }: AttachmentImageProps): ReactElement {
+export function AttachmentImage({ image, isZoomable }: AttachmentImageProps): ReactElement {
   const styles = useStyles(getStyles);
   const { palette } = useTheme();
   const { source, hasError, reload } = useAttachmentImage(image);
@@ -48,10 +50,10 @@ export function AttachmentImage({ image, ...imageProps }: AttachmentImageProps):
         <Image
           source={source}
           accessibilityLabel={image.fileName}
-          style={StyleSheet.absoluteFill}
+          contentFit={isZoomable ? 'contain' : 'cover'}
+          style={isZoomable ? styles.zoomableImage : StyleSheet.absoluteFill}
           onLoad={() => setIsLoaded(true)}
           onError={() => setFailedSource(source)}
-          {...imageProps}
         />
       )}
     </View>

@@ -22,7 +22,7 @@ export function ImageThumbnail({ image, style, onPress }: ImageThumbnailProps): 
       style={[styles.frame, style]}
       onPress={onPress}
     >
-      <AttachmentImage image={image} contentFit="cover" />
+      <AttachmentImage image={image} />
     </Touchable>
   );
 }

@@ -55,7 +55,7 @@ function ViewerContent({ images, initialIndex, onClose }: ImageViewerProps): Rea
         keyExtractor={(image) => image.id}
         renderItem={(image) => (
           <View style={{ width, height }}>
-            <AttachmentImage image={image} contentFit="contain" allowDownscaling={false} />
+            <AttachmentImage image={image} isZoomable />
           </View>
         )}
         onIndexChange={setIndex}
