@@ -5,6 +5,8 @@ import { type Palette, SPACING } from '@/constants/theme';
 export const getStyles = (palette: Palette) =>
   StyleSheet.create({
     composer: {
+      // Above the keyboard of a small phone, the input gives up height so that Send stays in view.
+      flexShrink: 1,
       gap: SPACING.sm,
       paddingHorizontal: SPACING.md,
       paddingVertical: SPACING.sm,

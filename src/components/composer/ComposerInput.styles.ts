@@ -2,14 +2,17 @@ import { StyleSheet } from 'react-native';
 
 import { type Palette, RADIUS, SIZES, TYPOGRAPHY } from '@/constants/theme';
 
+const BORDER_WIDTH = 1;
 const VERTICAL_PADDING = (SIZES.touchTarget - TYPOGRAPHY.input.lineHeight) / 2;
 
 export const getStyles = (palette: Palette) =>
   StyleSheet.create({
     frame: {
+      flexShrink: 1,
+      minHeight: SIZES.touchTarget + 2 * BORDER_WIDTH,
       flexDirection: 'row',
       alignItems: 'flex-end',
-      borderWidth: 1,
+      borderWidth: BORDER_WIDTH,
       borderColor: palette.border,
       borderRadius: RADIUS.group,
       backgroundColor: palette.background,
@@ -19,6 +22,7 @@ export const getStyles = (palette: Palette) =>
     focusedNoteFrame: { borderColor: palette.warning },
     input: {
       flex: 1,
+      alignSelf: 'stretch',
       minHeight: SIZES.touchTarget,
       // iOS ignores paddingVertical on a multiline input.
       paddingTop: VERTICAL_PADDING,
