@@ -13,10 +13,9 @@ def upgrade() -> None:
         CREATE FUNCTION get_bigrams(content text) RETURNS text[]
         LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE COST 1000
         RETURN ARRAY(
-            SELECT DISTINCT first_character || second_character
-            FROM unnest(string_to_array(content, NULL), string_to_array(substr(content, 2), NULL))
-                AS pair(first_character, second_character)
-            WHERE second_character IS NOT NULL
+            -- The two lists advance together: each character, and the one after it.
+            SELECT unnest(string_to_array(left(content, -1), NULL))
+                || unnest(string_to_array(substr(content, 2), NULL))
         )
         """
     )
