@@ -19,18 +19,31 @@ function buildNotification(identifier: string, data: object) {
   return { request: { identifier, content: { data } } } as ExpoNotifications.Notification;
 }
 
-it('reports the tap that launched the app, and clears it against a replay', () => {
-  const notification = buildNotification('1', { ticketId: 'A' });
+async function launchFromTap(messageId: string) {
+  const notification = buildNotification(messageId, { ticketId: 'A' });
   expoNotifications.getLastNotificationResponse.mockReturnValue({
     notification,
     actionIdentifier: '',
   });
   const listener = jest.fn();
-
   deviceNotifications.addTapListener(listener);
+  await new Promise((resolve) => setTimeout(resolve));
+  return listener;
+}
+
+it('reports the tap that launched the app, and clears it against a replay', async () => {
+  const listener = await launchFromTap('1');
 
   expect(listener).toHaveBeenCalledWith('A');
   expect(expoNotifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+it('ignores a tap that already launched the app once', async () => {
+  await launchFromTap('2');
+
+  const listener = await launchFromTap('2');
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 it('dismisses by tag a push that Android displayed by itself', async () => {

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Linking from 'expo-linking';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -16,9 +17,13 @@ export type Notifications = {
   addTapListener: (listener: (ticketId: string) => void) => () => void;
   /** Decides whether a push that arrives in the foreground is shown. */
   setForegroundFilter: (shouldShow: (ticketId: string | null) => boolean) => void;
+  /** Lists the ticket of each notification that the system still displays. */
+  getPresentedTicketIds: () => Promise<string[]>;
   dismissNotifications: (shouldDismiss: (ticketId: string | null) => boolean) => Promise<void>;
   setBadgeCount: (count: number) => Promise<void>;
 };
+
+const LAUNCH_TAP_KEY = 'notifications.launchTap';
 
 const { AndroidImportance } = ExpoNotifications;
 
@@ -52,6 +57,16 @@ function getTicketId(notification: ExpoNotifications.Notification): string | nul
   return /[?&]tag=([^&]+)/.exec(identifier)?.[1] ?? null;
 }
 
+/** Android restores an ended task with the intent that started it, which repeats that tap. */
+async function takeLaunchTap(): Promise<ExpoNotifications.NotificationResponse | null> {
+  const response = ExpoNotifications.getLastNotificationResponse();
+  if (!response) return null;
+  const tapId = `${response.notification.request.identifier}:${response.notification.date}`;
+  const previousTapId = await AsyncStorage.getItem(LAUNCH_TAP_KEY);
+  await AsyncStorage.setItem(LAUNCH_TAP_KEY, tapId);
+  return tapId === previousTapId ? null : response;
+}
+
 export const deviceNotifications: Notifications = {
   async getPermission() {
     // Android shows no permission dialog, and files no push, until the channels exist.
@@ -80,7 +95,7 @@ export const deviceNotifications: Notifications = {
       const ticketId = getTicketId(response.notification);
       if (ticketId) listener(ticketId);
     }
-    reportTap(ExpoNotifications.getLastNotificationResponse());
+    void takeLaunchTap().then(reportTap);
     const subscription = ExpoNotifications.addNotificationResponseReceivedListener(reportTap);
     return () => subscription.remove();
   },
@@ -97,6 +112,11 @@ export const deviceNotifications: Notifications = {
         };
       },
     });
+  },
+
+  async getPresentedTicketIds() {
+    const notifications = await ExpoNotifications.getPresentedNotificationsAsync();
+    return notifications.flatMap((notification) => getTicketId(notification) ?? []);
   },
 
   async dismissNotifications(shouldDismiss) {
