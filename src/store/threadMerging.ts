@@ -23,9 +23,24 @@ export function mergeMessages(storedMessages: Message[], messages: Message[]): M
   return [...messagesById.values()].sort((a, b) => a.sequenceNumber - b.sequenceNumber);
 }
 
-function isContiguous(messages: Message[]): boolean {
+/** Returns the last message before the first gap in the sequence numbers. */
+function findLastContiguousMessage(messages: Message[]): Message | undefined {
   const firstNumber = messages[0]?.sequenceNumber ?? 0;
-  return messages.every((message, index) => message.sequenceNumber === firstNumber + index);
+  return messages.findLast((message, index) => message.sequenceNumber === firstNumber + index);
+}
+
+/**
+ * Returns the newest message that may count as seen. An event can overtake the page that holds the
+ * messages before it, and those have not been displayed.
+ */
+export function findNewestGaplessMessage(
+  thread: Pick<Thread, 'messages' | 'isLoaded'>,
+): Message | undefined {
+  return thread.isLoaded ? findLastContiguousMessage(thread.messages) : undefined;
+}
+
+function isContiguous(messages: Message[]): boolean {
+  return findLastContiguousMessage(messages) === messages.at(-1);
 }
 
 /** Keeps older messages only if no gap hides between them and the page, and paging can go on. */

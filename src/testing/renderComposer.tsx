@@ -11,7 +11,7 @@ export async function renderComposer(options: TestStoreOptions & { draftBody?: s
   const store = createTestStore({ tickets: [buildTicket()], ...options });
   const composer = createComposerDriver(store);
   if (options.draftBody) composer.type(options.draftBody);
-  await renderWithStore(<Composer ticketId="ticket-1" lastSeenMessageId={undefined} />, { store });
+  await renderWithStore(<Composer ticketId="ticket-1" lastSeenMessageId="message-1" />, { store });
   return composer;
 }
 

@@ -97,6 +97,7 @@ function ComposerForm({
       <DraftNotice
         draft={draft}
         isOnline={isOnline}
+        isWaitingForThread={composer.isWaitingForThread}
         onUndoAiDraft={ai.canUndo ? ai.undoResult : undefined}
       />
       <View style={styles.row}>

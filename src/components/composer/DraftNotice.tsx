@@ -12,6 +12,7 @@ import { hasDraftContent, type LocalDraft } from '@/store/draftMerging';
 interface DraftNoticeProps {
   draft: LocalDraft;
   isOnline: boolean;
+  isWaitingForThread: boolean;
   onUndoAiDraft?: () => void;
 }
 
@@ -19,6 +20,7 @@ interface DraftNoticeProps {
 export function DraftNotice({
   draft,
   isOnline,
+  isWaitingForThread,
   onUndoAiDraft,
 }: DraftNoticeProps): ReactElement | null {
   const limitError = getLengthError(draft.body) ?? getAttachmentError(draft.attachments);
@@ -34,6 +36,9 @@ export function DraftNotice({
   if (!hasDraftContent(draft)) return null;
   if (!isOnline)
     return <InlineNotice icon={WifiOff} text="Draft saved. Send it when you're online." />;
+  if (isWaitingForThread) {
+    return <InlineNotice icon={Info} text="You can send once the messages have loaded." />;
+  }
   if (draft.body.trim() === '') {
     return <InlineNotice icon={Info} text="Add a few words to send with it." />;
   }

@@ -54,6 +54,35 @@ it('does not count a message that arrives while scrolled up as seen', async () =
   expect(await sendReply()).toBe('message-1');
 });
 
+it('does not count a message as seen while an earlier one is missing', async () => {
+  const { store } = await renderTicketDetail();
+
+  await deliverMessage(store, { sequenceNumber: 3 });
+
+  expect(await sendReply()).toBe('message-1');
+});
+
+describe('when the thread fails to load', () => {
+  beforeEach(() => fakeServer.failNextRequest('GET /tickets/ticket-1/messages', 500));
+
+  it('disables Send and says why', async () => {
+    await renderTicketDetail();
+
+    await fireEvent.changeText(screen.getByLabelText('Reply'), 'Please restart it.');
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    expect(screen.getByText('You can send once the messages have loaded.')).toBeOnTheScreen();
+  });
+
+  it('does not mark the ticket read for a message that arrives alone', async () => {
+    const { store } = await renderTicketDetail();
+
+    await deliverMessage(store, { sequenceNumber: 2 });
+
+    expect(getReadMessageId()).toBeUndefined();
+  });
+});
+
 it('marks a new message read only once the end is scrolled into view', async () => {
   const { store } = await renderTicketDetail();
   await scrollThread(600);

@@ -31,7 +31,7 @@ export function TicketDetail({ ticket }: { ticket: Ticket }): ReactElement {
   const [toastOffset, setToastOffset] = useState<number>();
 
   const thread = useThread(ticket.id);
-  const { seenMessage, unseenCount, setIsAtEnd } = useSeenMessage(thread.messages);
+  const { seenMessage, unseenCount, setIsAtEnd } = useSeenMessage(thread);
   const viewers = usePresence(ticket.id, activity);
   useLiveEditToast(ticket.id, toastOffset);
 

@@ -16,6 +16,8 @@ export function useComposer(ticket: Ticket, lastSeenMessageId: string | undefine
   const dispatch = useAppDispatch();
   const draft = useAppSelector((state) => selectDraft(state, ticketId));
   const isOnline = useAppSelector(selectIsOnline);
+  // Without `lastSeenMessageId`, the server could not hold a reply for one that the user missed.
+  const isWaitingForThread = draft.kind === 'reply' && lastSeenMessageId === undefined;
   const isMountedRef = useRef(false);
 
   useEffect(() => {
@@ -40,7 +42,8 @@ export function useComposer(ticket: Ticket, lastSeenMessageId: string | undefine
   return {
     draft,
     isOnline,
-    canSend: isOnline && canSendMessage(draft),
+    isWaitingForThread,
+    canSend: isOnline && !isWaitingForThread && canSendMessage(draft),
     sendDraft,
     setBody,
     appendText: (text: string) => setBody(joinTexts(draft.body.trimEnd(), text)),
