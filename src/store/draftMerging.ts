@@ -41,6 +41,14 @@ export function isDraftSynced(draft: LocalDraft): boolean {
   return draft.updatedAtMs === draft.syncedAtMs;
 }
 
+/** Returns the `updatedAt` of each version that the server may hold from this device, oldest first. */
+export function getKnownVersions(draft: LocalDraft): string[] {
+  return [draft.syncedAtMs, ...draft.unconfirmedVersionsMs]
+    .filter((versionMs) => versionMs > 0)
+    .map((versionMs) => new Date(versionMs).toISOString())
+    .sort();
+}
+
 export function hasDraftContent(draft: LocalDraft): boolean {
   return draft.body.trim() !== '' || draft.attachments.length > 0;
 }
@@ -50,12 +58,16 @@ export function joinTexts(...texts: string[]): string {
   return texts.filter((text) => text.trim() !== '').join('\n\n');
 }
 
+/** Files do not sync, and those attached to a note must not end up in a reply. */
+function adoptServerContent(local: LocalDraft, { body, kind, aiAssisted }: Draft): DraftContent {
+  const hasNoteFiles = local.kind === 'note' && local.attachments.length > 0;
+  return { body, kind: hasNoteFiles ? 'note' : kind, aiAssisted };
+}
+
 function keepBothTexts(local: LocalDraft, server: Draft): Partial<LocalDraft> {
   if (server.body.trim() === '') return {};
-  if (local.body.trim() === '') {
-    const { body, kind, aiAssisted } = server;
-    return { body, kind, aiAssisted, hasMergedText: true };
-  }
+  if (local.body.trim() === '')
+    return { ...adoptServerContent(local, server), hasMergedText: true };
   let body = joinTexts(local.body, server.body);
   if (local.body.startsWith(server.body)) body = local.body;
   if (server.body.startsWith(local.body)) body = server.body;
@@ -79,8 +91,7 @@ export function mergeServerDraft(local: LocalDraft, server: Draft): LocalDraft {
     unconfirmedVersionsMs: local.unconfirmedVersionsMs.filter((ms) => ms > serverMs),
   };
   if (isDraftSynced(local)) {
-    const { body, kind, aiAssisted } = server;
-    return { ...rebased, body, kind, aiAssisted, updatedAtMs: serverMs };
+    return { ...rebased, ...adoptServerContent(local, server), updatedAtMs: serverMs };
   }
 
   const isOwnVersion =

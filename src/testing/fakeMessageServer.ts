@@ -33,6 +33,14 @@ export function startMessageServer() {
     return drafts.get(ticketId);
   }
 
+  function blankDraft(ticketId: string, { draftUpdatedAt, knownDraftVersions }: MessageCreate) {
+    const stored = drafts.get(ticketId);
+    if (!draftUpdatedAt || (stored && stored.updatedAt > draftUpdatedAt)) return;
+    if (stored?.body && !knownDraftVersions?.includes(stored.updatedAt)) return;
+    const content = { body: '', kind: 'reply', aiAssisted: false } as const;
+    drafts.set(ticketId, { ticketId, ...content, updatedAt: draftUpdatedAt });
+  }
+
   function hasUnseenReply(ticketId: string, { kind, lastSeenMessageId }: MessageCreate): boolean {
     if (kind === 'note' || !lastSeenMessageId) return false;
     const thread = getThread(ticketId);
@@ -41,7 +49,7 @@ export function startMessageServer() {
   }
 
   function sendMessage(ticketId: string, request: MessageCreate) {
-    const { clientMessageId, kind, body, aiAssisted, attachmentIds = [], draftUpdatedAt } = request;
+    const { clientMessageId, kind, body, aiAssisted, attachmentIds = [] } = request;
     const stored = messages.find((message) => message.clientMessageId === clientMessageId);
     if (stored) {
       const isRepeat = stored.kind === kind && stored.body === body;
@@ -51,10 +59,7 @@ export function startMessageServer() {
     if (!attachmentIds.every((id) => unclaimedUploadIds.delete(id))) {
       return buildProblemResponse(422, 'attachment_expired');
     }
-    if (draftUpdatedAt && (drafts.get(ticketId)?.updatedAt ?? '') <= draftUpdatedAt) {
-      const content = { body: '', kind: 'reply', aiAssisted: false } as const;
-      drafts.set(ticketId, { ticketId, ...content, updatedAt: draftUpdatedAt });
-    }
+    blankDraft(ticketId, request);
     const attachments = attachmentIds.map((id) => ({ id, ...ATTACHMENT, isDamaged: false }));
     const fields = { ticketId, clientMessageId, kind, body, aiAssisted, attachments };
     return addMessage({ ...fields, authorType: 'staff', authorId: 'user-1' });

@@ -75,6 +75,26 @@ async def test_send_keeps_a_newer_draft(agent_client, ticket):
     assert await list_draft_bodies(agent_client) == ["And another point"]
 
 
+async def test_send_keeps_an_older_draft_that_the_sender_does_not_know(agent_client, ticket):
+    await save_draft(agent_client, ticket, "From the tablet", EARLIER)
+
+    await send_message(
+        agent_client, ticket, "Hello", draftUpdatedAt=LATER, knownDraftVersions=[LATER]
+    )
+
+    assert await list_draft_bodies(agent_client) == ["From the tablet"]
+
+
+async def test_send_blanks_an_older_draft_that_the_sender_knows(agent_client, ticket):
+    await save_draft(agent_client, ticket, "Hel", EARLIER)
+
+    await send_message(
+        agent_client, ticket, "Hello", draftUpdatedAt=LATER, knownDraftVersions=[EARLIER, LATER]
+    )
+
+    assert await list_draft_bodies(agent_client) == []
+
+
 async def test_draft_is_private_to_its_author(agent_client, other_agent_client, ticket):
     await save_draft(agent_client, ticket, "Hello", EARLIER)
 

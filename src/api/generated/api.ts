@@ -722,6 +722,8 @@ export type MessageCreate = {
   attachmentIds?: string[];
   lastSeenMessageId?: string | null;
   draftUpdatedAt?: string | null;
+  /** The updatedAt of each draft that the client has seen or saved. When present, a draft with another updatedAt is not blanked. */
+  knownDraftVersions?: string[] | null;
 };
 export type MessageFullText = {
   text: string;

@@ -1,7 +1,14 @@
 import { resyncRequested, sessionEnded } from '@/store/actions';
 import { appStateChanged } from '@/store/slices/connectionSlice';
-import { selectHasUnsyncedText } from '@/store/slices/draftsSlice';
-import { buildTicket, createTestStore, fakeServer, receiveEvent, setOnline } from '@/testing';
+import { attachmentAdded, selectHasUnsyncedText } from '@/store/slices/draftsSlice';
+import {
+  buildPickedFile,
+  buildTicket,
+  createTestStore,
+  fakeServer,
+  receiveEvent,
+  setOnline,
+} from '@/testing';
 import { createComposerDriver, launchComposer, SAVE_DRAFT_ROUTE } from '@/testing/composerDriver';
 import { type MessageServer, startMessageServer } from '@/testing/fakeMessageServer';
 
@@ -117,6 +124,18 @@ it('never merges a note into a reply', async () => {
   expect(phone.getDraft().kind).toBe('note');
 });
 
+it("never moves a note's file into a reply from another device", async () => {
+  phone.setKind('note');
+  const attachment = { id: 'file-1', ...buildPickedFile() };
+  phone.store.dispatch(attachmentAdded({ ticketId: 'ticket-1', attachment }));
+  await waitForAutosave();
+  await typeAndSave(tablet, 'Check the cable');
+
+  await resyncDevice(phone);
+
+  expect(phone.getDraft()).toMatchObject({ body: 'Check the cable', kind: 'note' });
+});
+
 it('does not take its own save for a conflict when the response was lost', async () => {
   fakeServer.dropNextResponse(SAVE_DRAFT_ROUTE);
   await typeAndSave(phone, 'Restart it');
@@ -150,6 +169,17 @@ it('keeps what another device wrote when a send did not include it', async () =>
   await typeAndSave(tablet, 'Check the cable');
 
   phone.type('Restart it');
+  await phone.send();
+  await waitForAutosave();
+
+  expect(getServerBodies()).toEqual(['Check the cable']);
+});
+
+it("keeps what another device wrote when this one's autosave never arrived", async () => {
+  await typeAndSave(tablet, 'Check the cable');
+  fakeServer.failNextRequest(SAVE_DRAFT_ROUTE, 503);
+  await typeAndSave(phone, 'Restart it');
+
   await phone.send();
   await waitForAutosave();
 

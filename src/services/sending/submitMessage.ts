@@ -1,5 +1,6 @@
+import { getKnownVersions } from '@/store/draftMerging';
 import { selectDraft } from '@/store/slices/draftsSlice';
-import { selectThreadMessages } from '@/store/slices/threadsSlice';
+import { selectThread } from '@/store/slices/threadsSlice';
 import { selectTicketById } from '@/store/slices/ticketsSlice';
 import {
   draftSubmitted,
@@ -8,6 +9,7 @@ import {
   type UnsentMessage,
   unsentMessageUpdated,
 } from '@/store/slices/unsentMessagesSlice';
+import { findNewestGaplessMessage } from '@/store/threadMerging';
 import type { AppThunk } from '@/store/types';
 import { waitForState } from '@/store/waitForState';
 import { createUuid } from '@/utils/uuid';
@@ -15,8 +17,7 @@ import { createUuid } from '@/utils/uuid';
 import { canSendMessage, getSendOptions, normalizeBody } from './rules';
 import { type SendOutcome, transmitMessage } from './transmitMessage';
 
-export type { SendOutcome };
-export type Submission = { clientMessageId: string; outcome: Promise<SendOutcome> };
+type Submission = { clientMessageId: string; outcome: Promise<SendOutcome> };
 
 type MessageFields = Pick<UnsentMessage, 'ticketId' | 'kind' | 'body'> & Partial<UnsentMessage>;
 
@@ -31,7 +32,7 @@ function buildUnsentMessage(fields: MessageFields): UnsentMessage {
     status: fields.status ?? null,
     assignToMe: fields.assignToMe ?? false,
     lastSeenMessageId: fields.lastSeenMessageId ?? null,
-    draftUpdatedAt: fields.draftUpdatedAt ?? null,
+    knownDraftVersions: fields.knownDraftVersions ?? [],
     createdAt: new Date().toISOString(),
     state: 'sending',
     errorMessage: null,
@@ -56,15 +57,13 @@ export const submitDraft =
     const draft = selectDraft(getState(), ticketId);
     if (!canSendMessage(draft)) return null;
 
-    // The newest version that left this device. Text saved elsewhere after it is not blanked.
-    const savedAtMs = Math.max(draft.syncedAtMs, ...draft.unconfirmedVersionsMs);
     const message = buildUnsentMessage({
       ...draft,
       ...getSendOptions(draft, selectTicketById(getState(), ticketId)),
       ticketId,
       lastSeenMessageId,
       clientMessageId: draft.clientMessageId ?? undefined,
-      draftUpdatedAt: savedAtMs ? new Date(savedAtMs).toISOString() : null,
+      knownDraftVersions: getKnownVersions(draft),
     });
     dispatch(draftSubmitted(message));
     return dispatch(transmitMessage(message));
@@ -89,7 +88,7 @@ export const sendHeldMessage =
   async (dispatch, getState) => {
     const message = selectUnsentMessage(getState(), clientMessageId);
     if (!message) return 'sent';
-    const newestMessage = selectThreadMessages(getState(), message.ticketId).at(-1);
+    const newestMessage = findNewestGaplessMessage(selectThread(getState(), message.ticketId));
     const lastSeenMessageId = newestMessage?.id ?? message.lastSeenMessageId;
     return dispatch(retryUnsentMessage(clientMessageId, { lastSeenMessageId }));
   };

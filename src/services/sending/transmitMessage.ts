@@ -40,9 +40,10 @@ const postMessage =
     // While it waited, the message may have been found in the thread or wiped by a sign-out.
     if (!selectUnsentMessage(getState(), message.clientMessageId)) return {};
 
+    const draftUpdatedAt = fields.knownDraftVersions.at(-1) ?? null;
     const { error } = await dispatch(
       api.endpoints.sendMessage.initiate(
-        { ticketId, messageCreate: { ...fields, attachmentIds } },
+        { ticketId, messageCreate: { ...fields, attachmentIds, draftUpdatedAt } },
         { track: false },
       ),
     );

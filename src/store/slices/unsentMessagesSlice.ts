@@ -7,15 +7,14 @@ import { sessionStarted, socketEventReceived } from '../actions';
 import type { DraftContent, SendOptions } from '../draftMerging';
 import type { RootState } from '../types';
 
-export type { OutgoingAttachment };
-
 export type UnsentMessage = DraftContent &
   SendOptions & {
     clientMessageId: string;
     ticketId: string;
     attachments: OutgoingAttachment[];
     lastSeenMessageId: string | null;
-    draftUpdatedAt: string | null;
+    /** The saved versions of the draft that the send blanks, oldest first. */
+    knownDraftVersions: string[];
     createdAt: string;
     /** A `held` message was refused until the user has seen what the thread now holds. */
     state: 'sending' | 'failed' | 'held';

@@ -56,9 +56,18 @@ def would_overwrite_unseen_text(draft: Draft, update: DraftUpdate) -> bool:
 
 
 async def blank_draft(
-    session: AsyncSession, *, user_id: UUID, ticket_id: UUID, sent_at: datetime
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    ticket_id: UUID,
+    sent_at: datetime,
+    known_versions: Sequence[datetime] | None,
 ) -> None:
     """Blank a draft that is no newer than sent_at, the updated_at of the text that was sent."""
+    can_blank = Draft.updated_at <= sent_at
+    if known_versions is not None:
+        # An older draft can hold another device's text, if the sender's own saves were lost.
+        can_blank &= (Draft.body == "") | Draft.updated_at.in_(known_versions)
     values = {"body": "", "kind": MessageKind.REPLY, "ai_assisted": False, "updated_at": sent_at}
     await session.execute(
         insert(Draft)
@@ -66,6 +75,6 @@ async def blank_draft(
         .on_conflict_do_update(
             index_elements=[Draft.user_id, Draft.ticket_id],
             set_=values,
-            where=Draft.updated_at <= sent_at,
+            where=can_blank,
         )
     )

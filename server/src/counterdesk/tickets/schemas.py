@@ -142,6 +142,12 @@ class MessageCreate(RequestSchema):
     attachment_ids: list[UUID] = Field(default=[], max_length=MAX_UPLOAD_COUNT)
     last_seen_message_id: UUID | None = None
     draft_updated_at: UtcTime | None = None
+    known_draft_versions: list[UtcTime] | None = Field(
+        default=None,
+        max_length=100,
+        description="The updatedAt of each draft that the client has seen or saved. When present, "
+        "a draft with another updatedAt is not blanked.",
+    )
 
 
 class MessageFullText(ResponseSchema):

@@ -70,7 +70,11 @@ async def send_staff_message(
         await set_assignee(session, ticket, assignee, actor=user)
     if request.draft_updated_at is not None:
         await blank_draft(
-            session, user_id=user.id, ticket_id=ticket.id, sent_at=request.draft_updated_at
+            session,
+            user_id=user.id,
+            ticket_id=ticket.id,
+            sent_at=request.draft_updated_at,
+            known_versions=request.known_draft_versions,
         )
     return message
 
