@@ -75,6 +75,7 @@ export function createFakeNotifications(apiUrl: string): Notifications {
     setForegroundFilter(shouldShow) {
       shouldShowPush = shouldShow;
     },
+    getPresentedTicketIds: async () => presentedPushes.flatMap((push) => push.ticketId ?? []),
     async dismissNotifications(shouldDismiss) {
       const dismissedPushes = presentedPushes.filter((push) => shouldDismiss(push.ticketId));
       dismissedPushes.forEach((push) => console.info(`Push cleared: ${push.title}`));

@@ -1,6 +1,7 @@
 import { addAttachmentListeners } from '@/services/attachments/attachmentListeners';
 import { addConnectivityListeners } from '@/services/connectivity/connectivityListeners';
 import { addDraftSyncListeners } from '@/services/draftSync/draftSyncListeners';
+import { addDismissalListeners } from '@/services/notifications/dismissalListeners';
 import { addNotificationListeners } from '@/services/notifications/notificationListeners';
 import { addPrefsListeners } from '@/services/notifications/prefsListeners';
 import { addPresenceListeners } from '@/services/realtime/presenceListeners';
@@ -17,6 +18,7 @@ export function addListeners(startAppListening: AppStartListening): void {
   addConnectivityListeners(startAppListening);
   addReferenceDataListeners(startAppListening);
   addNotificationListeners(startAppListening);
+  addDismissalListeners(startAppListening);
   addPrefsListeners(startAppListening);
   addEvictionListeners(startAppListening);
   addReadMarkListeners(startAppListening);

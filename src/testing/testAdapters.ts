@@ -32,6 +32,7 @@ export function createMockNotifications() {
     addTokenListener: jest.fn().mockReturnValue(() => {}),
     addTapListener: jest.fn().mockReturnValue(() => {}),
     setForegroundFilter: jest.fn(),
+    getPresentedTicketIds: jest.fn().mockResolvedValue([]),
     dismissNotifications: jest.fn(),
     setBadgeCount: jest.fn(),
   } satisfies Notifications;
