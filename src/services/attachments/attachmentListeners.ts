@@ -1,4 +1,6 @@
-import { sessionEnded } from '@/store/actions';
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { sessionEnded, ticketsEvicted } from '@/store/actions';
 import { selectDrafts } from '@/store/slices/draftsSlice';
 import { selectUnsentMessages } from '@/store/slices/unsentMessagesSlice';
 import { uploadsDiscarded } from '@/store/slices/uploadsSlice';
@@ -25,8 +27,9 @@ export function addAttachmentListeners(startAppListening: AppStartListening): vo
     },
   });
 
+  // The image cache cannot be cleared for one ticket, and an eviction is rare.
   startAppListening({
-    actionCreator: sessionEnded,
+    matcher: isAnyOf(sessionEnded, ticketsEvicted),
     effect: (_action, { extra }) => extra.files.deleteDownloads(),
   });
 }

@@ -4,6 +4,7 @@ import type { PickedFile } from '@/services/adapters/files';
 import { moveToComposer } from '@/services/sending/editUnsentMessage';
 import { retryUnsentMessage } from '@/services/sending/submitMessage';
 import { endSession } from '@/services/session/signOut';
+import { ticketsEvicted } from '@/store/actions';
 import { buildPickedFile, createMockFiles, fakeServer, setOnline } from '@/testing';
 import { launchComposer, SEND_ROUTE } from '@/testing/composerDriver';
 import { type MessageServer, startMessageServer } from '@/testing/fakeMessageServer';
@@ -113,5 +114,11 @@ it('deletes copies and downloads on sign-out', async () => {
   await composer.store.dispatch(endSession('signed_out'));
 
   expect(files.deleteCopy).toHaveBeenCalledTimes(1);
+  expect(files.deleteDownloads).toHaveBeenCalledTimes(1);
+});
+
+it('deletes the downloaded files when access to a ticket ends', () => {
+  composer.store.dispatch(ticketsEvicted(['ticket-1']));
+
   expect(files.deleteDownloads).toHaveBeenCalledTimes(1);
 });
