@@ -1,7 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { PREFETCH_DELAY_MS } from '@/hooks/inbox/useSegmentPrefetch';
 import { navigationRef } from '@/navigation/navigationRef';
-import { ticketsEvicted } from '@/store/actions';
+import { resyncRequested, ticketsEvicted } from '@/store/actions';
 import { fakeServer, launchTestStore, setOnline } from '@/testing';
 import { advanceTime } from '@/testing/fakeTimers';
 import { buildRow, getRow, renderInbox, serveTickets } from '@/testing/inbox';
@@ -71,6 +72,21 @@ it('shows the cached rows under the banner after an offline launch', async () =>
 
   expect(screen.getByText('Offline — showing last loaded tickets')).toBeVisible();
   expect(getRow(1)).toBeVisible();
+});
+
+it('opens a segment offline that was not opened since the last resync', async () => {
+  fakeServer.respond('GET /tickets', ({ query }) => ({
+    items: [buildRow(query.assignee === 'me' ? 2 : 1)],
+    nextCursor: null,
+  }));
+  const { store } = await renderInbox();
+  await act(async () => store.dispatch(resyncRequested()));
+  await advanceTime(2 * PREFETCH_DELAY_MS);
+  await act(async () => setOnline(store, false));
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Mine' }));
+
+  expect(getRow(2)).toBeVisible();
 });
 
 it('says that a segment which was never loaded is unavailable offline', async () => {

@@ -12,6 +12,7 @@ import { selectFilter, selectSort } from '@/store/slices/filterSlice';
 import { getRequestKey, selectCachedCounts, selectSearchText } from '@/store/slices/inboxSlice';
 import { getTimeZone } from '@/utils/time';
 
+import { useSegmentPrefetch } from './useSegmentPrefetch';
 import { type TicketListResult, useTicketList } from './useTicketList';
 
 const SEARCH_DEBOUNCE_MS = 250;
@@ -37,6 +38,7 @@ export function useInbox(): Inbox {
     [filter, sort, searchQuery],
   );
   const ticketList = useTicketList(request);
+  useSegmentPrefetch(request);
 
   const countsRequest = useMemo(() => buildCountsRequest(filter, getTimeZone()), [filter]);
   const { currentData, refetch: refetchCounts } = useGetTicketCountsQuery(countsRequest);
