@@ -51,3 +51,25 @@ async def test_streamed_body_over_the_limit_is_refused(agent_client, ticket):
     response = await patch_raw(agent_client, ticket, stream_two_megabytes())
 
     assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+
+
+@pytest.mark.parametrize(
+    ("subject", "expected_detail"),
+    [("x" * 201, "subject: must have at most 200 characters"), (" ", "subject: must not be blank")],
+)
+async def test_text_limit_is_named_in_characters(agent_client, ticket, subject, expected_detail):
+    response = await agent_client.patch(f"/tickets/{ticket.id}", json={"subject": subject})
+
+    assert response.json()["detail"] == expected_detail
+
+
+async def test_json_without_its_content_type_names_the_header(agent_client):
+    response = await agent_client.post("/saved-views", content='{"name": "Urgent"}')
+
+    assert response.json()["detail"] == "body: must be sent with Content-Type: application/json"
+
+
+async def test_body_with_over_100_fields_gets_one_error(agent_client):
+    response = await agent_client.post("/saved-views", json=dict.fromkeys(range(101), 0))
+
+    assert response.json()["detail"] == "body: must have at most 100 fields, got 101"

@@ -96,7 +96,23 @@ def convert_validation_error(error: Mapping[str, Any]) -> FieldError:
     # loc starts with the source, such as "query", and may end with a list index.
     names = takewhile(lambda part: isinstance(part, str), error["loc"][1:])
     field = (".".join(names) or error["loc"][0]).encode(errors="replace").decode()
-    return FieldError(field=field, message=error["msg"].removeprefix("Value error, "))
+    return FieldError(field=field, message=describe_validation_error(error))
+
+
+def describe_validation_error(error: Mapping[str, Any]) -> str:
+    # Once text has been trimmed, pydantic words its length as "items after validation".
+    is_text = isinstance(error["input"], str)
+    if is_text and error["type"] == "too_long":
+        return f"must have at most {error['ctx']['max_length']:,} characters"
+    if is_text and error["type"] == "too_short":
+        min_length = error["ctx"]["min_length"]
+        return (
+            f"must have at least {min_length} characters" if min_length > 1 else "must not be blank"
+        )
+    # FastAPI leaves a body of another content type unparsed.
+    if isinstance(error["input"], bytes):
+        return "must be sent with Content-Type: application/json"
+    return str(error["msg"]).removeprefix("Value error, ")
 
 
 def add_problem_handlers(app: FastAPI) -> None:

@@ -5,7 +5,15 @@ from functools import cache
 from typing import Annotated, Generic, TypeVar
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    Field,
+    StringConstraints,
+    model_validator,
+)
 from pydantic.alias_generators import to_camel
 
 from counterdesk.core.text import collapse_whitespace
@@ -15,11 +23,20 @@ ItemT = TypeVar("ItemT")
 # Bounds that leave room for time-zone arithmetic on either side.
 MIN_DATE = date(1900, 1, 1)
 MAX_DATE = date(9000, 1, 1)
+MAX_FIELD_COUNT = 100
 
 
 class RequestSchema(BaseModel):
     # A misspelled field or parameter must fail: ignoring it would, say, widen a filter.
     model_config = ConfigDict(alias_generator=to_camel, extra="forbid")
+
+    @model_validator(mode="before")
+    @classmethod
+    def limit_field_count(cls, data: object) -> object:
+        """An error for each unknown field of a 1 MB body would block the process for seconds."""
+        if isinstance(data, dict) and len(data) > MAX_FIELD_COUNT:
+            raise ValueError(f"must have at most {MAX_FIELD_COUNT} fields, got {len(data)}")
+        return data
 
 
 class ResponseSchema(BaseModel):
