@@ -52,6 +52,12 @@ async def test_message_with_a_ticket_number_reopens_that_ticket(
     assert updated_ticket["lastMessageSnippet"] == "It broke again."
 
 
+async def test_message_with_a_ticket_number_may_have_a_blank_subject(client, store, ticket):
+    response = await post_request(client, store, ticketNumber=ticket.number, subject="")
+
+    assert response.status_code == 201
+
+
 async def test_ticket_number_of_another_store_is_not_found(client, other_store, ticket):
     response = await post_request(client, other_store, ticketNumber=ticket.number)
 

@@ -23,6 +23,12 @@ def normalize_keyword(value: object) -> object:
     return value.strip().lower() if isinstance(value, str) else value
 
 
+def convert_blank_to_none(value: object) -> object:
+    return None if isinstance(value, str) and not value.strip() else value
+
+
+# A system that always sends the field leaves it blank on a reply.
+OptionalSubject = Annotated[Subject | None, BeforeValidator(convert_blank_to_none)]
 Kind = Annotated[RequesterKind, BeforeValidator(normalize_keyword)]
 Priority = Annotated[TicketPriority, BeforeValidator(normalize_keyword)]
 Channel = Annotated[TicketChannel, BeforeValidator(normalize_keyword)]
@@ -41,7 +47,7 @@ class IntakeRequest(RequestSchema):
     model_config = ConfigDict(coerce_numbers_to_str=True)
 
     requester: IntakeRequester
-    subject: Subject | None = Field(None, description="Required unless ticketNumber is given.")
+    subject: OptionalSubject = Field(None, description="Required unless ticketNumber is given.")
     body: MessageBody
     priority: Priority | None = Field(None, description="Of a new ticket; normal if absent.")
     channel: Channel | None = Field(None, description="Of a new ticket; email if absent.")
