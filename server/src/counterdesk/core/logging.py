@@ -14,10 +14,10 @@ logger = structlog.get_logger()
 
 
 def format_exception(
-    exception_info: tuple[type[BaseException], BaseException, TracebackType | None],
+    exc_info: tuple[type[BaseException], BaseException, TracebackType | None],
 ) -> str:
     """Return the stack and the type. The message is left out, because it can quote user data."""
-    exception_type, _, stack = exception_info
+    exception_type, _, stack = exc_info
     return "".join([*traceback.format_tb(stack), exception_type.__qualname__])
 
 
@@ -40,6 +40,7 @@ def configure_logging() -> None:
         )
     )
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+    logging.captureWarnings(True)
     # Libraries log URLs, which can hold credentials, at the INFO level.
     logging.getLogger("counterdesk").setLevel(logging.INFO)
 
