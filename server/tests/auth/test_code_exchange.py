@@ -31,7 +31,7 @@ async def test_access_token_expires_after_15_minutes(client, tokens, time_machin
     assert (await get_profile(client, tokens)).status_code == 401
 
 
-async def test_account_without_staff_role_is_told_so(client, context, code):
+async def test_account_without_staff_role_gets_staff_account_required(client, context, code):
     async with context.begin_transaction() as session:
         await session.execute(delete(StoreAccess))
         await session.execute(delete(StaffUser))

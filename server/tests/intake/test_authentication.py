@@ -49,7 +49,7 @@ async def test_inactive_store_is_refused(client, factory, store):
     assert (response.status_code, response.json()["code"]) == (403, "store_inactive")
 
 
-async def test_request_601_of_a_minute_is_told_when_to_retry(client, busy_store):
+async def test_request_601_of_a_minute_gets_retry_after(client, busy_store):
     (await post_request(client, busy_store)).raise_for_status()
 
     response = await post_request(client, busy_store)

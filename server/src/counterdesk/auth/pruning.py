@@ -13,7 +13,7 @@ async def prune_expired_auth_rows(session: AsyncSession) -> None:
     now = get_current_time()
     for model in (Invite, PendingLogin, AuthorizationCode):
         await session.execute(delete(model).where(model.expires_at <= now))
-    # A revoked session outlives its access tokens, which can then be told of a deactivation.
+    # A revoked session outlives its access tokens, so that they can still get account_deactivated.
     await session.execute(
         delete(AuthSession).where(
             or_(
