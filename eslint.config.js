@@ -17,8 +17,13 @@ const MODAL_IMPORT = {
   message: 'Use the Sheet component.',
 };
 const HTTP_CLIENT_IMPORT = {
-  regex: '^axios$|/api/(client|httpClient)$',
-  message: 'Components and screens reach the server through hooks.',
+  regex: '^axios$|/api/client$',
+  message: 'Components and screens reach the server through src/hooks.',
+};
+const ENDPOINT_IMPORT = {
+  regex: '^@/api$',
+  importNamePattern: '^(api$|use)',
+  message: HTTP_CLIENT_IMPORT.message,
 };
 
 function restrictImports(files, patterns) {
@@ -57,11 +62,11 @@ module.exports = defineConfig([
   restrictImports(['index.tsx', 'src/**'], [DEV_IMPORT, ICON_BARREL_IMPORT, MODAL_IMPORT]),
   restrictImports(
     ['src/components/**', 'src/screens/**'],
-    [DEV_IMPORT, ICON_BARREL_IMPORT, MODAL_IMPORT, HTTP_CLIENT_IMPORT],
+    [DEV_IMPORT, ICON_BARREL_IMPORT, MODAL_IMPORT, HTTP_CLIENT_IMPORT, ENDPOINT_IMPORT],
   ),
   restrictImports(
     ['src/components/ui/Sheet.tsx'],
-    [DEV_IMPORT, ICON_BARREL_IMPORT, HTTP_CLIENT_IMPORT],
+    [DEV_IMPORT, ICON_BARREL_IMPORT, HTTP_CLIENT_IMPORT, ENDPOINT_IMPORT],
   ),
   {
     files: ['src/**'],

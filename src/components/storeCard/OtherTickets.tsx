@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { type Ticket, useListTicketsQuery } from '@/api';
+import type { Ticket } from '@/api';
 import { AppText, Button, SectionLabel, SettingsGroup, SheetPlaceholder } from '@/components/ui';
-import { STATUSES } from '@/constants/tickets';
+import { useOtherTickets } from '@/hooks/ticket/useOtherTickets';
 import { useStyles } from '@/hooks/useTheme';
 
 import { OtherTicketRow } from './OtherTicketRow';
@@ -11,12 +11,10 @@ import { getStyles } from './StoreCard.styles';
 
 const COLLAPSED_ROW_COUNT = 4;
 
-/** The store's most recently active tickets, in any status. */
 export function OtherTickets({ ticket }: { ticket: Ticket }): ReactElement {
   const styles = useStyles(getStyles);
-  const query = useListTicketsQuery({ storeId: [ticket.storeId], status: STATUSES });
+  const { query, tickets } = useOtherTickets(ticket);
   const [isExpanded, setIsExpanded] = useState(false);
-  const tickets = query.currentData?.items.filter(({ id }) => id !== ticket.id);
   const visibleTickets = (isExpanded ? tickets : tickets?.slice(0, COLLAPSED_ROW_COUNT)) ?? [];
   const hiddenCount = (tickets?.length ?? 0) - visibleTickets.length;
 

@@ -1,13 +1,10 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { type Message, useGetMessageFullTextQuery } from '@/api';
+import type { Message } from '@/api';
 import { Button, Sheet, SheetPlaceholder } from '@/components/ui';
+import { useFullText } from '@/hooks/thread/useFullText';
 
 import { MessageText } from './MessageText';
-
-// A mail can hold megabytes of text, and laying it all out at once would block the UI thread.
-const PAGE_LENGTH = 20_000;
 
 interface FullTextSheetProps {
   message: Message;
@@ -16,9 +13,7 @@ interface FullTextSheetProps {
 }
 
 export function FullTextSheet({ message, isVisible, onClose }: FullTextSheetProps): ReactElement {
-  const query = useGetMessageFullTextQuery(isVisible ? { messageId: message.id } : skipToken);
-  const [visibleLength, setVisibleLength] = useState(PAGE_LENGTH);
-  const text = query.data?.text;
+  const { query, visibleText, hasNextPage, showNextPage } = useFullText(message.id, isVisible);
 
   return (
     <Sheet
@@ -27,18 +22,12 @@ export function FullTextSheet({ message, isVisible, onClose }: FullTextSheetProp
       subtitle={message.authorName ?? undefined}
       onClose={onClose}
     >
-      {text === undefined ? (
+      {visibleText === undefined ? (
         <SheetPlaceholder contentName="the full message" query={query} />
       ) : (
         <>
-          <MessageText selectable text={text.slice(0, visibleLength)} />
-          {text.length > visibleLength && (
-            <Button
-              label="Show more"
-              variant="tinted"
-              onPress={() => setVisibleLength(visibleLength + PAGE_LENGTH)}
-            />
-          )}
+          <MessageText selectable text={visibleText} />
+          {hasNextPage && <Button label="Show more" variant="tinted" onPress={showNextPage} />}
         </>
       )}
     </Sheet>

@@ -1,8 +1,7 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 
-import { type Requester, useListRequestersQuery } from '@/api';
+import type { Requester } from '@/api';
 import {
   Avatar,
   EmptyState,
@@ -12,10 +11,8 @@ import {
   Sheet,
   SheetPlaceholder,
 } from '@/components/ui';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-
-const SEARCH_DELAY_MS = 250;
-const MAX_SEARCH_LENGTH = 200;
+import { useRequesterSearch } from '@/hooks/ticket/useRequesterSearch';
+import { MAX_SEARCH_LENGTH } from '@/services/inbox/ticketFilter';
 
 interface RequesterSheetProps {
   isVisible: boolean;
@@ -25,7 +22,6 @@ interface RequesterSheetProps {
   onClose: () => void;
 }
 
-/** A store can have more requesters than one response holds, so the server does the search. */
 export function RequesterSheet({
   isVisible,
   store,
@@ -33,15 +29,8 @@ export function RequesterSheet({
   onSelect,
   onClose,
 }: RequesterSheetProps): ReactElement {
-  const [searchText, setSearchText] = useState('');
+  const { query, requesters, searchText, setSearchText } = useRequesterSearch(store.id, isVisible);
   const [isSearchable, setIsSearchable] = useState(false);
-  const searchQuery = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
-  const query = useListRequestersQuery(
-    isVisible ? { storeId: store.id, query: searchQuery } : skipToken,
-  );
-  // `data` outlives its arguments, and may hold the requesters of the store chosen before.
-  const isStale = query.isError || query.data?.items.some(({ storeId }) => storeId !== store.id);
-  const requesters = isStale ? undefined : query.data?.items;
   const hasManyRequesters = (requesters?.length ?? 0) > MAX_OPTIONS_WITHOUT_SEARCH;
   if (hasManyRequesters && !isSearchable) setIsSearchable(true);
 
