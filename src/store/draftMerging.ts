@@ -1,5 +1,6 @@
 import type { Draft, TicketStatus } from '@/api';
 import type { OutgoingAttachment } from '@/services/adapters/files';
+import { joinTexts } from '@/utils/text';
 
 /** The part of a draft that syncs between devices. */
 export type DraftContent = Pick<Draft, 'body' | 'kind' | 'aiAssisted'>;
@@ -51,11 +52,6 @@ export function getKnownVersions(draft: LocalDraft): string[] {
 
 export function hasDraftContent(draft: LocalDraft): boolean {
   return draft.body.trim() !== '' || draft.attachments.length > 0;
-}
-
-/** Separates the non-blank texts with an empty line. */
-export function joinTexts(...texts: string[]): string {
-  return texts.filter((text) => text.trim() !== '').join('\n\n');
 }
 
 /** Files do not sync, and those attached to a note must not end up in a reply. */

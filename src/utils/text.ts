@@ -3,6 +3,16 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+/** Measures text as the server's limits do, so an emoji counts once. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Separates the non-blank texts with an empty line. */
+export function joinTexts(...texts: string[]): string {
+  return texts.filter((text) => text.trim() !== '').join('\n\n');
+}
+
 export function getInitials(name: string): string {
   // Array.from splits by code point, so a surrogate pair stays whole.
   const initials = name

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { AppText, Button, Card, SectionLabel } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useUnsentMessages } from '@/hooks/composer/useUnsentMessages';
-import { joinTexts } from '@/store/draftMerging';
 import { useAppSelector } from '@/store/hooks';
 import { selectDraft } from '@/store/slices/draftsSlice';
 import { selectGroupReplyBody } from '@/store/slices/groupReplyDraftsSlice';
 import { copyText } from '@/utils/clipboard';
+import { joinTexts } from '@/utils/text';
 
 /** Offers what the user wrote on a ticket that they can no longer open, if there is anything. */
 export function UnsentTextCard({ ticketId }: { ticketId: string }): ReactElement | null {

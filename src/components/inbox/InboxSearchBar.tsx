@@ -1,8 +1,9 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton, SearchField } from '@/components/ui';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useStyles } from '@/hooks/useTheme';
 import { MAX_SEARCH_LENGTH } from '@/services/inbox/ticketFilter';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -21,14 +22,13 @@ export function InboxSearchBar({ filterCount, onOpenFilter }: InboxSearchBarProp
   const styles = useStyles(getStyles);
   const dispatch = useAppDispatch();
   const searchText = useAppSelector(selectSearchText);
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width / fontScale >= MIN_WIDTH_FOR_FULL_PLACEHOLDER;
+  const isNarrow = useIsNarrowScreen(MIN_WIDTH_FOR_FULL_PLACEHOLDER);
 
   return (
     <View style={styles.bar}>
       <SearchField
         label="Search tickets"
-        placeholder={isWide ? 'Search tickets, people or #number' : 'Search tickets'}
+        placeholder={isNarrow ? 'Search tickets' : 'Search tickets, people or #number'}
         value={searchText}
         maxLength={MAX_SEARCH_LENGTH}
         style={styles.searchField}

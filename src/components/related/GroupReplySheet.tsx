@@ -8,7 +8,7 @@ import { AppText, Button, Chip, IconButton, Sheet } from '@/components/ui';
 import { STATUS_DISPLAY } from '@/constants/tickets';
 import type { GroupReplyFlow } from '@/hooks/related/useGroupReply';
 import { useStyles } from '@/hooks/useTheme';
-import { formatCount } from '@/utils/text';
+import { formatCount, joinTexts } from '@/utils/text';
 
 import { getStyles } from './RelatedTickets.styles';
 
@@ -73,7 +73,7 @@ export function GroupReplySheet({ flow }: { flow: GroupReplyFlow }): ReactElemen
       />
       <SavedRepliesSheet
         isVisible={isPickerVisible}
-        onSelect={(savedBody) => flow.setBody(`${flow.body.trimEnd()}\n\n${savedBody}`.trimStart())}
+        onSelect={(savedBody) => flow.setBody(joinTexts(flow.body.trimEnd(), savedBody))}
         onClose={() => setIsPickerVisible(false)}
       />
     </Sheet>

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import type { SavedReply } from '@/api';
 import { Banner, Button, ConfirmSheet, FormSheet, OfflineBanner } from '@/components/ui';
 import { useSavedReplyForm } from '@/hooks/savedReplies/useSavedReplyForm';
+import { useNestedConfirmation } from '@/hooks/useNestedConfirmation';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';
 
@@ -20,8 +21,8 @@ interface SavedReplyEditorProps {
 export function SavedReplyEditor({ reply, onClosed }: SavedReplyEditorProps): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const [isVisible, setIsVisible] = useState(true);
-  const [confirmation, setConfirmation] = useState<'hidden' | 'visible' | 'accepted'>('hidden');
   const form = useSavedReplyForm(reply, () => setIsVisible(false));
+  const deletion = useNestedConfirmation(() => void form.deleteReply());
 
   function renderNotice(): ReactElement | null {
     if (!isOnline) return <OfflineBanner title="Offline — reconnect to save" />;
@@ -44,7 +45,7 @@ export function SavedReplyEditor({ reply, onClosed }: SavedReplyEditorProps): Re
               disabled={!isOnline}
               isLoading={form.isDeleting}
               style={{ flex: 1 }}
-              onPress={() => setConfirmation('visible')}
+              onPress={deletion.open}
             />
           )}
           <Button
@@ -62,7 +63,7 @@ export function SavedReplyEditor({ reply, onClosed }: SavedReplyEditorProps): Re
     >
       <SavedReplyFields form={form} />
       <ConfirmSheet
-        isVisible={confirmation === 'visible'}
+        {...deletion.sheetProps}
         title="Delete this reply?"
         message={
           reply?.scope === 'team'
@@ -71,13 +72,6 @@ export function SavedReplyEditor({ reply, onClosed }: SavedReplyEditorProps): Re
         }
         confirmLabel="Delete"
         isDestructive
-        onConfirm={() => setConfirmation('accepted')}
-        onClose={() => setConfirmation('hidden')}
-        // iOS cannot dismiss the editor while this sheet is still closing.
-        onHidden={() => {
-          setConfirmation('hidden');
-          if (confirmation === 'accepted') void form.deleteReply();
-        }}
       />
     </FormSheet>
   );

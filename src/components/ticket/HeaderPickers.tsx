@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Ticket } from '@/api';
 import { Avatar, Icon } from '@/components/ui';
 import { TONES } from '@/constants/theme';
 import { PRIORITY_DISPLAY, STATUS_DISPLAY } from '@/constants/tickets';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useStyles } from '@/hooks/useTheme';
 import { useAppSelector } from '@/store/hooks';
 import { selectCurrentUser } from '@/store/slices/sessionSlice';
@@ -25,8 +26,7 @@ interface HeaderPickersProps {
 export function HeaderPickers({ ticket, disabled, onOpen }: HeaderPickersProps): ReactElement {
   const styles = useStyles(getStyles);
   const isOwnTicket = useAppSelector(selectCurrentUser)?.id === ticket.assigneeId;
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ASSIGNEE_NAME;
+  const isNarrow = useIsNarrowScreen(MIN_WIDTH_FOR_ASSIGNEE_NAME);
   const status = STATUS_DISPLAY[ticket.status];
   const priority = PRIORITY_DISPLAY[ticket.priority];
 

@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { useNestedConfirmation } from '@/hooks/useNestedConfirmation';
 
 import { ConfirmSheet } from './ConfirmSheet';
 import { Sheet } from './Sheet';
@@ -19,30 +21,24 @@ export function FormSheet({
 }: FormSheetProps): ReactElement {
   // A notification tap hides the sheet with its changes intact until the user comes back.
   const isFocused = useIsFocused();
-  const [confirmation, setConfirmation] = useState<'hidden' | 'visible' | 'accepted'>('hidden');
+  const confirmation = useNestedConfirmation(onClose);
 
   return (
     <Sheet
       isVisible={isVisible && isFocused}
-      onClose={hasUnsavedChanges ? () => setConfirmation('visible') : onClose}
+      onClose={hasUnsavedChanges ? confirmation.open : onClose}
       onHidden={() => !isVisible && onHidden?.()}
       {...sheetProps}
     >
       {children}
       <ConfirmSheet
-        isVisible={confirmation === 'visible' && isFocused}
+        {...confirmation.sheetProps}
+        isVisible={confirmation.sheetProps.isVisible && isFocused}
         title="Discard changes?"
         message="What you changed here has not been saved."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isDestructive
-        onConfirm={() => setConfirmation('accepted')}
-        onClose={() => setConfirmation('hidden')}
-        // iOS cannot dismiss a modal while the one that it presented is closing.
-        onHidden={() => {
-          setConfirmation('hidden');
-          if (confirmation === 'accepted') onClose();
-        }}
       />
     </Sheet>
   );

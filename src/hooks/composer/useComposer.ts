@@ -4,11 +4,12 @@ import type { MessageKind, Ticket } from '@/api';
 import { draftSyncRequested } from '@/services/draftSync/draftSyncListeners';
 import { canSendMessage } from '@/services/sending/rules';
 import { submitDraft } from '@/services/sending/submitMessage';
-import { joinTexts, type SendOptions } from '@/store/draftMerging';
+import type { SendOptions } from '@/store/draftMerging';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsOnline } from '@/store/slices/connectionSlice';
 import { draftEdited, selectDraft, sendOptionsChanged } from '@/store/slices/draftsSlice';
 import { playErrorHaptic, playLightHaptic } from '@/utils/haptics';
+import { joinTexts } from '@/utils/text';
 import { showToast } from '@/utils/toast';
 
 export function useComposer(ticket: Ticket, lastSeenMessageId: string | undefined) {

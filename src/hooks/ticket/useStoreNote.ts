@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { getErrorMessage, getProblem, useGetStoreQuery, useUpdateStoreMutation } from '@/api';
 import { MAX_STORE_NOTE_LENGTH, mergeStoreNotes } from '@/services/storeCard/storeNote';
+import { countCodePoints } from '@/utils/text';
 
 type NoteEdit = {
   storeId: string;
@@ -43,7 +44,7 @@ export function useStoreNote(ticketStoreId: string, isVisible: boolean) {
 
   async function saveEdit(): Promise<void> {
     if (!edit) return;
-    if (Array.from(edit.text.trim()).length > MAX_STORE_NOTE_LENGTH) {
+    if (countCodePoints(edit.text.trim()) > MAX_STORE_NOTE_LENGTH) {
       setEdit({ ...edit, error: LENGTH_ERROR });
       return;
     }

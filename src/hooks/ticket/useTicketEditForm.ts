@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { Requester, StoreSummary, Ticket } from '@/api';
 import type { TicketChanges } from '@/services/tickets/ticketEdits';
+import { countCodePoints } from '@/utils/text';
 
 import { useUpdateTicket } from './useUpdateTicket';
 
@@ -11,7 +12,7 @@ const MAX_SUBJECT_LENGTH = 200;
 type TicketEdits = { subject?: string; store?: StoreSummary; requester?: Requester };
 
 function validateSubject(subject: string): string | null {
-  const characterCount = Array.from(subject.trim()).length;
+  const characterCount = countCodePoints(subject.trim());
   if (characterCount === 0) return 'Enter a subject.';
   return characterCount > MAX_SUBJECT_LENGTH
     ? `Use ${MAX_SUBJECT_LENGTH} characters or fewer.`

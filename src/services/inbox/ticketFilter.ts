@@ -1,4 +1,5 @@
 import type { GetTicketCountsApiArg, ListTicketsApiArg, SavedView, TicketSort } from '@/api';
+import { countCodePoints } from '@/utils/text';
 
 export type TicketFilter = Pick<
   SavedView,
@@ -48,8 +49,7 @@ export function setDateBound(
 /** Returns the query for `searchText`, which is empty while the text is too short to search. */
 export function getSearchQuery(searchText: string): string {
   const query = searchText.trim();
-  // The server counts code points.
-  return Array.from(query).length >= MIN_SEARCH_LENGTH ? query : '';
+  return countCodePoints(query) >= MIN_SEARCH_LENGTH ? query : '';
 }
 
 function omitIfEmpty<Value>(values: Value[]): Value[] | undefined {

@@ -2,10 +2,11 @@ import type { Ticket, TicketStatus } from '@/api';
 import type { FileInfo } from '@/services/adapters/files';
 import type { LocalDraft, SendOptions } from '@/store/draftMerging';
 import { formatFileSize, MEGABYTE } from '@/utils/files';
+import { countCodePoints } from '@/utils/text';
 
 export const MAX_MESSAGE_LENGTH = 10_000;
-export const MAX_ATTACHMENT_COUNT = 10;
-export const MAX_ATTACHMENT_BYTES = 25 * MEGABYTE;
+const MAX_ATTACHMENT_COUNT = 10;
+const MAX_ATTACHMENT_BYTES = 25 * MEGABYTE;
 export const DEFAULT_REPLY_STATUS: TicketStatus = 'pending';
 
 /** Returns `body` as the server will store it: trimmed, and without control characters. */
@@ -13,9 +14,8 @@ export function normalizeBody(body: string): string {
   return body.replace(/[\u0000\u001c-\u001f\u0085]/g, '').trim();
 }
 
-/** Counts code points as the server does, so an emoji is one character. */
 export function countCharacters(body: string): number {
-  return Array.from(normalizeBody(body)).length;
+  return countCodePoints(normalizeBody(body));
 }
 
 export function getLengthError(body: string): string | null {

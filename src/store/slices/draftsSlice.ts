@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { api } from '@/api';
 import type { OutgoingAttachment } from '@/services/adapters/files';
+import { joinTexts } from '@/utils/text';
 
 import { sessionStarted } from '../actions';
 import {
@@ -9,7 +10,6 @@ import {
   EMPTY_DRAFT,
   hasDraftContent,
   isDraftSynced,
-  joinTexts,
   type LocalDraft,
   mergeServerDraft,
   type SendOptions,
