@@ -9,6 +9,5 @@ export type {
   RequesterResponse as Requester,
   SavedReplyResponse as SavedReply,
   SavedViewResponse as SavedView,
-  StoreResponse as Store,
   TicketResponse as Ticket,
 } from './generated/api';

@@ -46,7 +46,7 @@ export function createTestStore(options: TestStoreOptions = {}): AppStore {
 }
 
 /** Cancels the listeners and requests of `store`, as the end of the app's process would. */
-export function closeTestStore(store: AppStore) {
+function closeTestStore(store: AppStore) {
   store.dispatch(clearAllListeners());
   store.dispatch(api.util.resetApiState());
   openStores.delete(store);

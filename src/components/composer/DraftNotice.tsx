@@ -16,7 +16,7 @@ interface DraftNoticeProps {
   onUndoAiDraft?: () => void;
 }
 
-/** The most important thing to say about the draft, if there is any. */
+/** Shows the highest-priority notice about the draft, if any applies. */
 export function DraftNotice({
   draft,
   isOnline,

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { type Palette, RADIUS, SPACING } from '@/constants/theme';
 
-export const MAX_BUBBLE_WIDTH = '86%';
+const MAX_BUBBLE_WIDTH = '86%';
 const TAIL_RADIUS = 4;
 
 export const getStyles = (palette: Palette) =>

@@ -2,14 +2,13 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 
 import { type AssigneeOption, type Ticket, useListAssigneeOptionsQuery } from '@/api';
-import { useAppSelector } from '@/store/hooks';
+import { assignTicket } from '@/services/tickets/ticketEdits';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCurrentUser } from '@/store/slices/sessionSlice';
-
-import { useAssignTicket } from './useAssignTicket';
 
 export function useAssigneeOptions(ticket: Ticket, isVisible: boolean) {
   const user = useAppSelector(selectCurrentUser);
-  const assignTicket = useAssignTicket();
+  const dispatch = useAppDispatch();
   const query = useListAssigneeOptionsQuery(isVisible ? { ticketId: ticket.id } : skipToken);
   const isLead = user?.role === 'lead';
 
@@ -25,7 +24,7 @@ export function useAssigneeOptions(ticket: Ticket, isVisible: boolean) {
   function selectOption({ assigneeId, name }: AssigneeOption): void {
     if (!isVisible || assigneeId === ticket.assigneeId) return;
     const assigneeName = assigneeId === null ? null : name;
-    void assignTicket(ticket.id, { assigneeId, assigneeName, expectedAssigneeId });
+    void dispatch(assignTicket(ticket.id, { assigneeId, assigneeName, expectedAssigneeId }));
   }
 
   return {

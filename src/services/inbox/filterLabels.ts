@@ -3,7 +3,7 @@ import { formatDate } from '@/utils/time';
 
 import { ASSIGNEE_LABELS, isAssigneeKeyword, type TicketFilter, toggleValue } from './ticketFilter';
 
-export interface NamedEntity {
+interface NamedEntity {
   id: string;
   name: string;
 }

@@ -33,7 +33,7 @@ type Step = (model: Model, system: System, ticketId: string) => unknown;
 const splitWords = (texts: { body: string }[]) => texts.flatMap(({ body }) => body.split(/\s+/));
 const getLocalDrafts = ({ app }: System) => Object.values(selectDrafts(app.store.getState()));
 
-/** The user does not resend a message after being told that its earlier version was sent. */
+/** Skips a message held for an id conflict, because sending it repeats its text on purpose. */
 const findUnsent = ({ app }: System, ticketId: string) =>
   app
     .getUnsent()

@@ -13,7 +13,7 @@ export type TicketChanges = Partial<
   >
 >;
 
-export type AssigneeChange = Pick<Ticket, 'assigneeId' | 'assigneeName'> & {
+type AssigneeChange = Pick<Ticket, 'assigneeId' | 'assigneeName'> & {
   /** The assignee that the user saw when choosing. Defaults to the displayed one. */
   expectedAssigneeId?: string | null;
 };
