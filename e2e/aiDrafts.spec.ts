@@ -13,7 +13,7 @@ test.beforeEach(async ({ app, store, agent }) => {
   await app.openTicket(SUBJECT);
 });
 
-test('check 8: a used suggestion fills the composer and is sent as AI-assisted', async ({
+test('acceptance check 8: a used suggestion fills the composer and is sent as AI-assisted', async ({
   page,
   backend,
   agent,
@@ -30,7 +30,10 @@ test('check 8: a used suggestion fills the composer and is sent as AI-assisted',
     .toMatchObject({ body: 'Please unplug the till.', aiAssisted: true });
 });
 
-test('check 9: a failed Improve shows the error and keeps the text', async ({ page, backend }) => {
+test('acceptance check 9: a failed Improve shows the error and keeps the text', async ({
+  page,
+  backend,
+}) => {
   await backend.setAiMode('error');
   await getReplyInput(page).fill('unplug it, wait, plug in');
 

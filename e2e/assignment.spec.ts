@@ -1,7 +1,7 @@
 import { expect, test } from './support';
 import { getButton, getThread, launchOnTicket } from './support/ticketDetail';
 
-test('acceptance 7: an agent can only assign an unassigned ticket to themselves', async ({
+test('acceptance check 7: an agent can only assign an unassigned ticket to themselves', async ({
   page,
   app,
   backend,
@@ -33,7 +33,7 @@ test('a lead assigns a ticket to an agent', async ({ page, app, store, agent, le
   expect((await agent.getTicket(ticketId)).assigneeId).toBe(agent.id);
 });
 
-test('the second agent to claim a ticket is told who has it', async ({
+test('the second agent to claim a ticket sees its assignee', async ({
   page,
   app,
   backend,

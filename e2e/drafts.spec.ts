@@ -18,7 +18,7 @@ test.beforeEach(async ({ page, app, store, agent }) => {
   await expect(page.getByText('It shows a red light.').filter({ visible: true })).toBeVisible();
 });
 
-test('check 11: an offline draft cannot be sent, and survives a restart', async ({
+test('acceptance check 11: an offline draft cannot be sent, and survives a restart', async ({
   page,
   app,
   agent,

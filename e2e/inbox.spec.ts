@@ -7,7 +7,7 @@ async function postRequests(store: TestStore, count: number) {
   }
 }
 
-test('check 1: a new lead whose store has no tickets sees the empty state', async ({
+test('acceptance check 1: a new lead whose store has no tickets sees the empty state', async ({
   page,
   app,
   lead,
@@ -18,7 +18,7 @@ test('check 1: a new lead whose store has no tickets sees the empty state', asyn
   await expect(page.getByText('No tickets yet — new requests will appear here.')).toBeVisible();
 });
 
-test("check 4: a colleague's reply updates the row within 2 seconds", async ({
+test("acceptance check 4: a colleague's reply updates the row within 2 seconds", async ({
   page,
   app,
   store,
@@ -36,7 +36,7 @@ test("check 4: a colleague's reply updates the row within 2 seconds", async ({
   });
 });
 
-test('check 6: a requester message reopens a resolved ticket as unread', async ({
+test('acceptance check 6: a requester message reopens a resolved ticket as unread', async ({
   page,
   app,
   store,

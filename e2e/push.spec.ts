@@ -12,7 +12,7 @@ async function launchAndRegister(app: AppDriver, agent: TestStaff) {
   await Promise.all([registration, app.launchSignedIn(agent)]);
 }
 
-test('acceptance 3: a push arrives in the background, and its tap opens the ticket', async ({
+test('acceptance check 3: a push arrives in the background, and its tap opens the ticket', async ({
   app,
   agent,
   backend,

@@ -25,7 +25,7 @@ async function chooseUrgentInStoreA(page: Page) {
   await page.getByRole('checkbox', { name: 'Urgent' }).click();
 }
 
-test('check 10: a deleted view is gone and its filter cleared after a restart', async ({
+test('acceptance check 10: a deleted view is gone and its filter cleared after a restart', async ({
   page,
   app,
 }) => {

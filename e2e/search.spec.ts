@@ -1,7 +1,7 @@
 import { expect, test } from './support';
 import { getRow } from './support/inbox';
 
-test("check 12: another store's ticket number finds nothing", async ({
+test("acceptance check 12: another store's ticket number finds nothing", async ({
   page,
   app,
   backend,

@@ -23,7 +23,11 @@ test.beforeEach(async ({ store }) => {
   ({ ticketId } = await store.postRequest({ subject: SUBJECT }));
 });
 
-test('check 5: a reply appears and makes an open ticket pending', async ({ page, app, agent }) => {
+test('acceptance check 5: a reply appears and makes an open ticket pending', async ({
+  page,
+  app,
+  agent,
+}) => {
   await agent.updateTicket(ticketId, { status: 'open' });
   await openTicketAs(app, agent);
 

@@ -12,7 +12,11 @@ async function signOut(page: Page) {
   await page.getByRole('button', { name: 'Sign out' }).click();
 }
 
-test('acceptance 2: a non-staff account is returned to Sign-in', async ({ app, backend, page }) => {
+test('acceptance check 2: a non-staff account is returned to Sign-in', async ({
+  app,
+  backend,
+  page,
+}) => {
   const login = await backend.createNonStaffAccount();
   await app.launch();
 
