@@ -12,6 +12,7 @@ from pydantic import (
     ConfigDict,
     Field,
     StringConstraints,
+    ValidationInfo,
     model_validator,
 )
 from pydantic.alias_generators import to_camel
@@ -67,6 +68,14 @@ def check_date_range(value: date) -> date:
     if not MIN_DATE <= value <= MAX_DATE:
         raise ValueError(f"must be between {MIN_DATE} and {MAX_DATE}")
     return value
+
+
+def check_date_order(start_field: str, end_date: date | None, info: ValidationInfo) -> date | None:
+    """Validate the end of a date range, whose start is the earlier field named start_field."""
+    start_date = info.data.get(start_field)
+    if start_date and end_date and end_date < start_date:
+        raise ValueError(f"must not be before {to_camel(start_field)}")
+    return end_date
 
 
 def convert_to_utc(value: datetime) -> datetime:

@@ -4,7 +4,13 @@ from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
 
-from counterdesk.core.schemas import CalendarDate, RequestSchema, ResponseSchema, SingleLineText
+from counterdesk.core.schemas import (
+    CalendarDate,
+    RequestSchema,
+    ResponseSchema,
+    SingleLineText,
+    check_date_order,
+)
 from counterdesk.models.ticket import TicketPriority, TicketStatus
 from counterdesk.tickets.filters import AssigneeChoice
 
@@ -23,11 +29,8 @@ class SavedViewCreate(SavedViewRename):
 
     @field_validator("to_date")
     @classmethod
-    def check_date_order(cls, to_date: date | None, info: ValidationInfo) -> date | None:
-        from_date = info.data.get("from_date")
-        if from_date and to_date and to_date < from_date:
-            raise ValueError("must not be before fromDate")
-        return to_date
+    def check_to_date(cls, to_date: date | None, info: ValidationInfo) -> date | None:
+        return check_date_order("from_date", to_date, info)
 
 
 class SavedViewResponse(ResponseSchema):

@@ -18,7 +18,13 @@ from sqlalchemy import ColumnElement
 
 from counterdesk.auth.current_user import Principal
 from counterdesk.auth.scope import build_store_condition, build_ticket_scope
-from counterdesk.core.schemas import CalendarDate, RequestSchema, SingleLineText, TimeZoneName
+from counterdesk.core.schemas import (
+    CalendarDate,
+    RequestSchema,
+    SingleLineText,
+    TimeZoneName,
+    check_date_order,
+)
 from counterdesk.models.ticket import Ticket, TicketPriority, TicketStatus
 from counterdesk.tickets.paging import TicketSort
 from counterdesk.tickets.search.folding import fold_text
@@ -61,11 +67,8 @@ class TicketFilter(RequestSchema):
 
     @field_validator("created_to")
     @classmethod
-    def check_date_order(cls, created_to: date | None, info: ValidationInfo) -> date | None:
-        created_from = info.data.get("created_from")
-        if created_from and created_to and created_to < created_from:
-            raise ValueError("must not be before createdFrom")
-        return created_to
+    def check_created_to(cls, created_to: date | None, info: ValidationInfo) -> date | None:
+        return check_date_order("created_from", created_to, info)
 
 
 class TicketListParameters(TicketFilter):
