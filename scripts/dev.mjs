@@ -30,6 +30,10 @@ function prepareServer() {
   if (status !== 0) process.exit(1);
 }
 
+function isSignedInToExpo() {
+  return spawnSync('expo whoami', { shell: true }).status === 0;
+}
+
 function getLanHost() {
   const lanInterface = Object.values(networkInterfaces())
     .flat()
@@ -62,8 +66,8 @@ const { result } = concurrently(
     {
       name: 'expo',
       command: `expo start dev --port ${expoPort}`,
-      // Without a terminal of its own, Expo cannot ask to sign in to an Expo account.
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      // Expo Go on an iPhone needs the CLI's account, which offline mode ignores.
+      env: { EXPO_OFFLINE: isSignedInToExpo() ? '0' : '1', EXPO_NO_TELEMETRY: '1' },
     },
   ],
   { killOthersOn: ['failure', 'success'], padPrefix: true, prefixColors: 'auto' },
