@@ -76,6 +76,18 @@ it('does not count a message that arrives after the tick as seen', async () => {
   expect(getSentBodies('ticket-2')).toMatchObject([{ lastSeenMessageId: 'request-2' }]);
 });
 
+it('drops a chosen status that a ticked ticket no longer allows', async () => {
+  const { store } = await renderTicketDetail();
+  await writeGroupReply('Fixed.');
+  await pressControl('Resolved', 'radio');
+  const ticket = buildTicket({ id: 'ticket-2', version: 2, allowedStatuses: ['open', 'pending'] });
+  await deliverEvent(store, { type: 'ticket.updated', ticket, actorId: null, changeSummary: null });
+
+  await sendGroupReply();
+
+  expect(getSentBodies('ticket-2')).toMatchObject([{ status: 'pending' }]);
+});
+
 it('retries only the failed send, under the same id', async () => {
   await renderTicketDetail();
   await writeGroupReply('Fixed.');

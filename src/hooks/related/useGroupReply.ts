@@ -27,7 +27,7 @@ export function useGroupReply(ticket: Ticket, seenMessage: Message) {
   const agentName = useAppSelector(selectCurrentUser)?.name ?? '';
   const body = useAppSelector((state) => selectGroupReplyBody(state, ticket.id));
   const [step, setStep] = useState<Step | null>(null);
-  const [status, setStatus] = useState(DEFAULT_REPLY_STATUS);
+  const [chosenStatus, setStatus] = useState(DEFAULT_REPLY_STATUS);
   const [sends, setSends] = useState<GroupSend[]>([]);
   // A recipient keeps the message that was shown when it was chosen, so a later one holds its send.
   const [selection, setSelection] = useState<Recipient[]>([]);
@@ -41,6 +41,9 @@ export function useGroupReply(ticket: Ticket, seenMessage: Message) {
     return currentTicket ? [{ ticket: currentTicket, lastSeenMessage }] : [];
   });
   const tickets = recipients.map((recipient) => recipient.ticket);
+  const statuses = getCommonStatuses(tickets);
+  // A ticket that was ticked or changed after the choice may not allow `chosenStatus`.
+  const status = statuses.includes(chosenStatus) ? chosenStatus : DEFAULT_REPLY_STATUS;
   const getFilledBody = (target: Ticket) => fillPlaceholders(body, target, agentName);
   const lengthError = tickets.map(getFilledBody).map(getLengthError).find(Boolean);
 
@@ -73,7 +76,7 @@ export function useGroupReply(ticket: Ticket, seenMessage: Message) {
     lengthError,
     isBodyValid: countCharacters(body) > 0 && !lengthError,
     status,
-    statuses: getCommonStatuses(tickets),
+    statuses,
     sends,
     getFilledBody,
     setStep,
