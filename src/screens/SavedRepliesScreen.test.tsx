@@ -6,6 +6,8 @@ import { pressByRole } from '@/testing/renderComposer';
 
 import { SavedRepliesScreen } from './SavedRepliesScreen';
 
+jest.useFakeTimers();
+
 const Stack = createNativeStackNavigator();
 const REPLY = { id: 'reply-1', title: 'Greeting', body: 'Hi ', scope: 'personal', canEdit: true };
 

@@ -15,6 +15,8 @@ import {
 
 import { SettingsScreen } from './SettingsScreen';
 
+jest.useFakeTimers();
+
 const getSwitch = (name: string) => screen.getByRole('switch', { name });
 const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 

@@ -6,6 +6,8 @@ import { SEND_ROUTE } from '@/testing/composerDriver';
 import { startMessageServer } from '@/testing/fakeMessageServer';
 import { getButton, getInput, pressByRole, renderComposer } from '@/testing/renderComposer';
 
+jest.useFakeTimers();
+
 async function getSentFields() {
   await waitFor(() => expect(fakeServer.getRequests(SEND_ROUTE)).toHaveLength(1));
   return fakeServer.getRequests(SEND_ROUTE)[0]?.body;

@@ -5,7 +5,7 @@ import { buildPickedFile, createMockFiles, fakeServer } from '@/testing';
 import { startMessageServer } from '@/testing/fakeMessageServer';
 import { getInput, pressByRole, renderComposer } from '@/testing/renderComposer';
 
-const SHEET_TIMEOUT = { timeout: 10_000 };
+jest.useFakeTimers();
 
 const buildReply = (title: string, body: string) => ({ id: title, title, body, scope: 'team' });
 
@@ -25,7 +25,7 @@ it('adds a filled saved reply after the typed text', async () => {
   await renderComposer({ draftBody: 'It is fixed.' });
   await chooseMenuOption('Saved reply');
 
-  await userEvent.press(await screen.findByText('Greeting', {}, SHEET_TIMEOUT));
+  await userEvent.press(await screen.findByText('Greeting'));
 
   expect(getInput().props.value).toBe('It is fixed.\n\nHi Test Owner!');
 });
@@ -45,7 +45,7 @@ it("deletes the app's copy of a removed file", async () => {
   await renderComposer({ adapters: { files } });
   await chooseMenuOption('Files');
 
-  await userEvent.press(await screen.findByLabelText('Remove manual.pdf', {}, SHEET_TIMEOUT));
+  await userEvent.press(await screen.findByLabelText('Remove manual.pdf'));
 
   expect(screen.queryByText('manual.pdf')).toBeNull();
   expect(files.deleteCopy).toHaveBeenCalledTimes(1);
@@ -58,5 +58,5 @@ it('offers the settings when the camera is blocked', async () => {
 
   await chooseMenuOption('Camera');
 
-  expect(await screen.findByText('Open settings', {}, SHEET_TIMEOUT)).toBeOnTheScreen();
+  expect(await screen.findByText('Open settings')).toBeOnTheScreen();
 });
