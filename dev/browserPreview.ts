@@ -3,7 +3,7 @@ import { Appearance, BackHandler } from 'react-native';
 // On a phone a text input has no focus outline, and a multiline one grows with its text.
 const PREVIEW_CSS = `
   body * { font-family: Inter, sans-serif !important; }
-  input, textarea { outline: none; }
+  input, textarea, [tabindex='-1'] { outline: none; }
   textarea { field-sizing: content; }
 `;
 

@@ -52,7 +52,7 @@ export function SavedViewsScreen(): ReactElement {
           icon={CloudOff}
           tone="neutral"
           title="Your views aren't on this phone yet"
-          description="They will load as soon as you're back online."
+          description="They load when you're back online."
         />
       );
     }
@@ -72,7 +72,7 @@ export function SavedViewsScreen(): ReactElement {
       />
       {!isOnline && (
         <OfflineBanner
-          title="Offline — views can't be renamed or deleted"
+          title="Offline — views can't be changed"
           style={{ marginHorizontal: SPACING.md, marginBottom: SPACING.sm }}
         />
       )}

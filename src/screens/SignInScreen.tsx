@@ -41,7 +41,7 @@ export function SignInScreen(): ReactElement {
           <Button label="Sign in" disabled={!isOnline} isLoading={isSigningIn} onPress={signIn} />
         </View>
         <AppText variant="meta" color="textMuted" style={styles.centeredText}>
-          For company staff only. Opens in your browser.
+          Staff only. Opens in your browser.
         </AppText>
       </ScrollView>
     </Screen>

@@ -1,3 +1,12 @@
+import { direction as getTextDirection } from 'direction';
+
+const LEFT_TO_RIGHT_MARK = '\u200E';
+
+/** Keeps a right-to-left `name` from reordering the English text and numbers around it. */
+export function isolateName(name: string): string {
+  return getTextDirection(name) === 'rtl' ? LEFT_TO_RIGHT_MARK + name + LEFT_TO_RIGHT_MARK : name;
+}
+
 /** "1 store" or "4 stores". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;

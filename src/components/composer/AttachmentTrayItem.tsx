@@ -57,7 +57,7 @@ export function AttachmentTrayItem({
       ) : (
         <View style={styles.summary}>
           {isImage(contentType) ? (
-            <Image source={source} alt="" style={styles.thumbnail} />
+            <Image source={source} accessibilityLabel={fileName} style={styles.thumbnail} />
           ) : (
             <IconTile icon={FileText} size={PREVIEW_SIZE} />
           )}

@@ -41,7 +41,7 @@ export function InboxContent({ inbox, isFiltered }: InboxContentProps): ReactEle
           icon={CloudOff}
           tone="neutral"
           title={request.query ? 'Search needs a connection' : "This list isn't on your phone yet"}
-          description="It will load as soon as you're back online."
+          description="It loads when you're back online."
         />
       </StateScrollView>
     );

@@ -12,13 +12,13 @@ const SORT_OPTIONS: SheetOption<TicketSort>[] = [
   {
     value: 'activity',
     label: 'Newest activity',
-    description: 'The latest message comes first',
+    description: 'Latest message first',
     leading: <IconTile icon={MessageSquare} tone="indigo" />,
   },
   {
     value: 'waiting',
     label: 'Longest wait',
-    description: 'Whoever has waited longest comes first',
+    description: 'Oldest unanswered first',
     leading: <IconTile icon={Hourglass} tone="warning" />,
   },
 ];

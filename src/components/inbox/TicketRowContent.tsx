@@ -4,8 +4,11 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { AppText, Avatar, Icon, PriorityIcon, StatusChip } from '@/components/ui';
 import { PRIORITY_DISPLAY } from '@/constants/tickets';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useStyles, useTheme } from '@/hooks/useTheme';
 import { findPassage, getWait, type TicketRowModel } from '@/services/inbox/rowText';
+import { useAppSelector } from '@/store/hooks';
+import { selectCurrentUser } from '@/store/slices/sessionSlice';
 import { formatElapsedTime } from '@/utils/time';
 
 import { PassageText } from './PassageText';
@@ -14,6 +17,7 @@ import { TicketRowSnippet } from './TicketRowSnippet';
 import { TicketRowTime } from './TicketRowTime';
 
 const LARGE_FONT_SCALE = 1.5;
+const MIN_WIDTH_FOR_ONE_LINE_SUBJECT = 350;
 
 interface TicketRowContentProps {
   row: TicketRowModel;
@@ -24,7 +28,9 @@ export function TicketRowContent({ row, searchQuery }: TicketRowContentProps): R
   const styles = useStyles(getStyles);
   const { palette } = useTheme();
   const { ticket, isUnread, hasDraft, now } = row;
-  const lineCount = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 2 : 1;
+  const isOwnTicket = useAppSelector((state) => selectCurrentUser(state)?.id === ticket.assigneeId);
+  const subjectLineCount = useIsNarrowScreen(MIN_WIDTH_FOR_ONE_LINE_SUBJECT) ? 2 : 1;
+  const footerLineCount = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 2 : 1;
   const wait = getWait(ticket, now);
   // The wait usually began with the last message, and then one figure stands for both.
   const isWaitSameAsAge =
@@ -40,7 +46,7 @@ export function TicketRowContent({ row, searchQuery }: TicketRowContentProps): R
         <AppText
           variant="rowTitle"
           weight={isUnread ? '700' : '600'}
-          numberOfLines={lineCount}
+          numberOfLines={subjectLineCount}
           style={styles.flexibleText}
         >
           {searchQuery ? (
@@ -74,7 +80,7 @@ export function TicketRowContent({ row, searchQuery }: TicketRowContentProps): R
         <AppText
           variant="meta"
           color="textMuted"
-          numberOfLines={lineCount}
+          numberOfLines={footerLineCount}
           style={styles.flexibleText}
         >
           {searchQuery && `#${ticket.number} · `}
@@ -85,7 +91,7 @@ export function TicketRowContent({ row, searchQuery }: TicketRowContentProps): R
         </AppText>
         <PriorityIcon priority={ticket.priority} />
         <StatusChip status={ticket.status} />
-        <Avatar name={ticket.assigneeName} />
+        <Avatar name={ticket.assigneeName} tone={isOwnTicket ? 'solid' : undefined} />
       </View>
     </View>
   );

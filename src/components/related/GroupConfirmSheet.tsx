@@ -4,7 +4,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MessageText } from '@/components/thread/MessageText';
-import { Banner, Button, OfflineBanner, SectionLabel, SettingsGroup, Sheet } from '@/components/ui';
+import {
+  Avatar,
+  Banner,
+  Button,
+  OfflineBanner,
+  SectionLabel,
+  SettingsGroup,
+  Sheet,
+} from '@/components/ui';
 import { STATUS_DISPLAY } from '@/constants/tickets';
 import type { GroupReplyFlow } from '@/hooks/related/useGroupReply';
 import { useStyles } from '@/hooks/useTheme';
@@ -70,6 +78,7 @@ export function GroupConfirmSheet({ flow }: { flow: GroupReplyFlow }): ReactElem
             <View key={ticket.id} accessible style={styles.listItem}>
               <TicketSummary
                 ticket={ticket}
+                leading={<Avatar name={ticket.requesterName} size={40} />}
                 description={`${ticket.requesterName}\n${ticket.requesterContact}`}
               />
             </View>

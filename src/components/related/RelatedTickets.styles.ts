@@ -10,8 +10,7 @@ export const getStyles = (palette: Palette) =>
       gap: SPACING.sm,
       minHeight: SIZES.touchTarget,
       paddingHorizontal: SPACING.md,
-      borderTopWidth: 1,
-      borderTopColor: palette.border,
+      backgroundColor: palette.accentTint,
     },
     section: { gap: SPACING.sm },
     card: {

@@ -47,7 +47,7 @@ export function RelatedTickets({
           >
             {label}
           </AppText>
-          <Icon icon={ChevronRight} size={16} />
+          <Icon icon={ChevronRight} color="accentText" size={16} />
         </Touchable>
       )}
       <RelatedTicketsSheet ticket={ticket} related={related} flow={flow} />

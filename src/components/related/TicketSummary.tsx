@@ -11,17 +11,20 @@ interface TicketSummaryProps {
   ticket: Ticket;
   /** Defaults to the ticket's number and subject. */
   description?: string;
+  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
 export function TicketSummary({
   ticket,
   description = `#${ticket.number} · ${ticket.subject}`,
+  leading,
   trailing,
 }: TicketSummaryProps): ReactElement {
   const styles = useStyles(getStyles);
   return (
     <View style={styles.row}>
+      {leading}
       <View style={styles.texts}>
         <AppText weight="600" numberOfLines={2}>
           {ticket.storeName}

@@ -35,7 +35,7 @@ export function SavedReplyList({
           icon={CloudOff}
           tone="neutral"
           title="Your replies aren't on this phone yet"
-          description="They will load as soon as you're back online."
+          description="They load when you're back online."
         />
       );
     }

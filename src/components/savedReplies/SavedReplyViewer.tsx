@@ -2,7 +2,8 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 
 import type { SavedReply } from '@/api';
-import { AppText, Sheet } from '@/components/ui';
+import { AppText, Card, Sheet } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 
 interface SavedReplyViewerProps {
   reply: SavedReply;
@@ -22,10 +23,12 @@ export function SavedReplyViewer({ reply, onClosed }: SavedReplyViewerProps): Re
       onClose={() => setIsVisible(false)}
       onHidden={onClosed}
     >
-      <AppText variant="rowTitle">{reply.title}</AppText>
-      <AppText variant="input" selectable>
-        {reply.body}
-      </AppText>
+      <Card style={{ gap: SPACING.sm, padding: SPACING.md }}>
+        <AppText variant="rowTitle">{reply.title}</AppText>
+        <AppText variant="input" selectable>
+          {reply.body}
+        </AppText>
+      </Card>
     </Sheet>
   );
 }

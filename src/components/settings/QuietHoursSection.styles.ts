@@ -20,5 +20,5 @@ export const getStyles = () =>
       alignItems: 'center',
       columnGap: SPACING.xs,
     },
-    label: { flexGrow: 1 },
+    label: { flexGrow: 1, paddingVertical: SPACING.xs },
   });

@@ -49,6 +49,7 @@ export function Thread({
       <FlatList
         ref={listRef}
         testID="thread"
+        tabIndex={0}
         inverted
         data={rows}
         renderItem={renderRow}

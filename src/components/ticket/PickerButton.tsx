@@ -38,7 +38,7 @@ export function PickerButton({
       aria-label={`${fieldName}: ${value}`}
       hitSlop={PICKER_HIT_SLOP}
       disabled={disabled}
-      style={[styles.picker, { backgroundColor: background }, disabled && styles.disabled, style]}
+      style={[styles.picker, { backgroundColor: background }, style]}
       onPress={onPress}
     >
       {leading}

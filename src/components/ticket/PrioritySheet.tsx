@@ -11,7 +11,7 @@ const PRIORITY_OPTIONS = [...PRIORITIES].reverse().map((priority) => {
   return {
     value: priority,
     label,
-    description: priority === 'urgent' ? 'Alerts ring during quiet hours too' : undefined,
+    description: priority === 'urgent' ? 'Rings in quiet hours too' : undefined,
     leading: <IconTile icon={icon} tone={tone} />,
   };
 });

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import type { Ticket } from '@/api';
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { useStyles } from '@/hooks/useTheme';
+import { isolateName } from '@/utils/text';
 
 import { getStyles, MAX_HEADER_FONT_SCALE, STORE_LINE_HIT_SLOP } from './TicketHeader.styles';
 
@@ -21,7 +22,7 @@ interface StoreLineProps {
 
 export function StoreLine({ ticket, onPress }: StoreLineProps): ReactElement {
   const styles = useStyles(getStyles);
-  const requester = `${ticket.requesterName}, ${ticket.requesterKind}`;
+  const requester = `${isolateName(ticket.requesterName)}, ${ticket.requesterKind}`;
   return (
     <Touchable
       aria-label={`Store details: ${ticket.storeName}, ${requester}`}

@@ -7,6 +7,8 @@ export const getStyles = (palette: Palette) =>
     container: { flex: 1, backgroundColor: palette.surface },
     body: {
       flex: 1,
+      // A long draft scrolls in its input instead of hiding the whole thread.
+      minHeight: 56,
       overflow: 'hidden',
       borderTopWidth: 1,
       borderTopColor: palette.border,

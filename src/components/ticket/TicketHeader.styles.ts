@@ -40,5 +40,4 @@ export const getStyles = () =>
       borderRadius: RADIUS.tile,
     },
     assigneePicker: { flexShrink: 1, paddingLeft: 5 },
-    disabled: { opacity: 0.55 },
   });

@@ -27,10 +27,11 @@ export const getStyles = (palette: Palette) =>
     header: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: SPACING.sm,
+      gap: 10,
       paddingLeft: GUTTER,
       paddingRight: 14,
-      paddingVertical: SPACING.sm,
+      paddingTop: SPACING.sm,
+      paddingBottom: SPACING.ms,
     },
     titles: { flex: 1 },
     toolbar: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },

@@ -52,7 +52,7 @@ export function SheetPanel({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
+      style={[styles.container, { paddingTop: insets.top + SPACING.sm }]}
     >
       <Animated.View
         onAccessibilityEscape={onClose}
@@ -87,6 +87,7 @@ export function SheetPanel({
         </View>
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.content, contentStyle]}
