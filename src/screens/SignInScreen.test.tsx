@@ -6,6 +6,8 @@ import { createTestAdapters, fakeServer, renderWithStore, setOnline } from '@/te
 
 import { SignInScreen } from './SignInScreen';
 
+jest.useFakeTimers();
+
 const approvingBrowser: BrowserSignIn = {
   ...createTestAdapters().browserSignIn,
   openAuthorizationPage: async (url, redirectUri) =>

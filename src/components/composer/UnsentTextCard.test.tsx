@@ -9,6 +9,8 @@ import { pressByRole } from '@/testing/renderComposer';
 
 import { UnsentTextCard } from './UnsentTextCard';
 
+jest.useFakeTimers();
+
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }));
 
 it('copies the failed message and the draft of a ticket that is gone', async () => {

@@ -12,6 +12,8 @@ import { buildUser, createMockNotifications, createTestStore, renderWithStore } 
 
 import { useNotificationNavigation } from './useNotificationNavigation';
 
+jest.useFakeTimers();
+
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 const EmptyScreen = () => null;
