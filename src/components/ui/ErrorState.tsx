@@ -11,7 +11,7 @@ interface ErrorStateProps {
 
 export function ErrorState({
   title,
-  description = "The server had a problem.",
+  description = 'The server had a problem.',
   onRetry,
 }: ErrorStateProps): ReactElement {
   return (
