@@ -62,6 +62,7 @@ export function TabNavigator(): ReactElement {
         screenOptions={{
           headerShown: false,
           tabBarLabelPosition: 'below-icon',
+          tabBarAllowFontScaling: false,
           tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
           tabBarBadgeStyle: styles.badge,
         }}

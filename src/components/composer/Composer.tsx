@@ -75,7 +75,7 @@ function ComposerForm({
           onChange={composer.setKind}
         />
         {isNote ? (
-          <AppText variant="meta" weight="600" color="warning">
+          <AppText variant="meta" weight="600" color="warning" maxFontSizeMultiplier={1.5}>
             Staff only
           </AppText>
         ) : (

@@ -18,9 +18,8 @@ export function SystemMessage({ message }: { message: Message }): ReactElement {
   const { body, authorName, createdAt, linkedTicketId } = message;
   // "Assigned to X" already names the actor when X took the ticket.
   const isActorNamed = authorName !== null && body.endsWith(authorName);
-  const label = [body, !isActorNamed && actorName, formatClockTime(createdAt)]
-    .filter(Boolean)
-    .join(' · ');
+  const nonBreakingTime = formatClockTime(createdAt).replace(' ', '\u00A0');
+  const label = [body, !isActorNamed && actorName, nonBreakingTime].filter(Boolean).join(' · ');
 
   return (
     <ThreadDivider>

@@ -1,4 +1,4 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
 import { EmptyState, ErrorState, Skeleton, SkeletonGroup, StateScrollView } from '@/components/ui';
@@ -42,8 +42,8 @@ export function ThreadPlaceholder({
         <ErrorState title={`Couldn't load ${contentName}`} onRetry={onRetry} />
       ) : (
         <EmptyState
-          icon={WifiOff}
-          tone="warning"
+          icon={CloudOff}
+          tone="neutral"
           title="Not loaded yet"
           description="This ticket's messages will appear when you're back online."
         />

@@ -81,8 +81,8 @@ export function EditTicketSheet({ ticket, isVisible, onClose }: TicketSheetProps
       />
       {form.isStoreChanged && (
         <AppText variant="meta" color="textMuted">
-          Only staff who support {form.store.name} will see this ticket. An assignee who does not is
-          unassigned.
+          Only staff who support {form.store.name} will see this ticket. If its assignee is not one
+          of them, it becomes unassigned.
         </AppText>
       )}
       <OptionSheet

@@ -63,6 +63,7 @@ export function Button({
         variant={size === 'regular' ? 'rowTitle' : 'body'}
         weight="600"
         color={color}
+        maxFontSizeMultiplier={1.5}
         style={styles.label}
       >
         {label}

@@ -18,6 +18,7 @@ export const getStyles = (palette: Palette) =>
       minWidth: SIZES.touchTarget,
       maxWidth: '100%',
       paddingHorizontal: SPACING.ms,
+      paddingVertical: SPACING.xs,
       borderWidth: 1,
       borderRadius: RADIUS.pill,
     },

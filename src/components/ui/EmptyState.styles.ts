@@ -13,6 +13,7 @@ export const getStyles = () =>
       gap: SPACING.sm,
       padding: SPACING.lg,
     },
+    compactContainer: { paddingVertical: SPACING.ms },
     illustration: {
       width: ILLUSTRATION_SIZE,
       height: ILLUSTRATION_SIZE,

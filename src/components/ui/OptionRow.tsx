@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { useStyles } from '@/hooks/useTheme';
 import { playLightHaptic } from '@/utils/haptics';
 
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { getStyles } from './OptionRow.styles';
 import { SelectionMark } from './SelectionMark';
 import { Touchable } from './Touchable';
@@ -54,7 +56,11 @@ export function OptionRow({
           </AppText>
         ) : null}
       </View>
-      {isSelectable && <SelectionMark role={role} isSelected={isSelected} />}
+      {isSelectable ? (
+        <SelectionMark role={role} isSelected={isSelected} />
+      ) : (
+        <Icon icon={ChevronRight} />
+      )}
     </Touchable>
   );
 }

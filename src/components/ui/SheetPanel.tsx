@@ -76,7 +76,12 @@ export function SheetPanel({
                 {title}
               </AppText>
               {subtitle ? (
-                <AppText variant="meta" color="textMuted" numberOfLines={3}>
+                <AppText
+                  variant="meta"
+                  color="textMuted"
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={1.5}
+                >
                   {subtitle}
                 </AppText>
               ) : null}

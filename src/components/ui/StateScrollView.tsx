@@ -5,6 +5,7 @@ import { ScrollView, type ScrollViewProps } from 'react-native';
 export function StateScrollView(scrollViewProps: ScrollViewProps): ReactElement {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}
