@@ -8,7 +8,7 @@ import type { DraftContent } from '@/store/draftMerging';
 
 import { getStyles } from './ComposerInput.styles';
 
-/** Of the space above the keyboard. It fits eight lines on the smallest phone. */
+/** Of the space above the keyboard. */
 const MAX_HEIGHT_RATIO = 0.36;
 
 interface ComposerInputProps {
