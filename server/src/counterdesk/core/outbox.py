@@ -4,7 +4,7 @@ from collections.abc import Awaitable, Callable
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from counterdesk.core.context import AppContext
@@ -17,6 +17,24 @@ OutboxHandler = Callable[[AppContext, AsyncSession, OutboxEntry], Awaitable[time
 
 UNEXPECTED_ERROR_RETRY_DELAY = timedelta(minutes=1)
 
+NEXT_DUE_ENTRY_ID = (
+    select(OutboxEntry.id)
+    .where(OutboxEntry.kind == bindparam("due_kind"), OutboxEntry.due_at <= bindparam("now"))
+    .order_by(OutboxEntry.due_at)
+    .limit(1)
+    .with_for_update(skip_locked=True)
+    .correlate(None)
+    .scalar_subquery()
+)
+# Locks the entry until the transaction ends, and counts the attempt.
+CLAIM_ENTRY_STATEMENT = (
+    update(OutboxEntry)
+    .where(OutboxEntry.id == NEXT_DUE_ENTRY_ID)
+    .values(attempt_count=OutboxEntry.attempt_count + 1)
+    .returning(OutboxEntry)
+    .execution_options(synchronize_session=False, dml_strategy="orm")
+)
+
 logger = structlog.get_logger()
 
 
@@ -28,27 +46,18 @@ def add_outbox_entry(session: AsyncSession, entry: OutboxEntry) -> None:
 async def handle_next_entry(context: AppContext, kind: OutboxKind, handler: OutboxHandler) -> bool:
     """Handle one due entry, and return whether there was one. Safe to run concurrently."""
     async with context.begin_transaction() as session:
-        entry = await lock_next_due_entry(session, kind)
+        entry = await session.scalar(
+            CLAIM_ENTRY_STATEMENT, {"due_kind": kind, "now": get_current_time()}
+        )
         if entry is not None:
             await handle_entry(context, session, entry, handler)
     return entry is not None
-
-
-async def lock_next_due_entry(session: AsyncSession, kind: OutboxKind) -> OutboxEntry | None:
-    return await session.scalar(
-        select(OutboxEntry)
-        .where(OutboxEntry.kind == kind, OutboxEntry.due_at <= get_current_time())
-        .order_by(OutboxEntry.due_at)
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    )
 
 
 async def handle_entry(
     context: AppContext, session: AsyncSession, entry: OutboxEntry, handler: OutboxHandler
 ) -> None:
     entry_id = entry.id
-    entry.attempt_count += 1
     try:
         async with session.begin_nested():
             retry_delay = await handler(context, session, entry)

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from counterdesk.core.context import AppContext
@@ -16,6 +16,24 @@ from counterdesk.models.outbox import OutboxEntry, OutboxKind
 from counterdesk.notifications.devices import delete_unregistered_devices, load_signed_in_devices
 from counterdesk.notifications.push_builder import build_push
 from counterdesk.notifications.rules import MAX_PUSH_AGE, get_retry_delay
+
+SUPERSEDED_IDS_QUERY = (
+    select(OutboxEntry.id)
+    .join(Message, Message.id == OutboxEntry.message_id)
+    .where(
+        OutboxEntry.kind == OutboxKind.PUSH,
+        OutboxEntry.recipient == bindparam("user"),
+        OutboxEntry.attempt_count > 0,
+        OutboxEntry.created_at < bindparam("queued_at"),
+        Message.ticket_id == bindparam("ticket"),
+    )
+    .with_for_update(of=OutboxEntry, skip_locked=True)
+)
+DELETE_SUPERSEDED_STATEMENT = (
+    delete(OutboxEntry)
+    .where(OutboxEntry.id.in_(SUPERSEDED_IDS_QUERY))
+    .execution_options(synchronize_session=False)
+)
 
 logger = structlog.get_logger()
 
@@ -60,16 +78,5 @@ async def send_push_entry(
 
 async def delete_superseded_retries(session: AsyncSession, entry: OutboxEntry, push: Push) -> None:
     """Drop older pushes for the ticket that await a retry, which would replace the newer one."""
-    superseded_ids = (
-        select(OutboxEntry.id)
-        .join(Message, Message.id == OutboxEntry.message_id)
-        .where(
-            OutboxEntry.kind == OutboxKind.PUSH,
-            OutboxEntry.recipient == entry.recipient,
-            OutboxEntry.attempt_count > 0,
-            OutboxEntry.created_at < entry.created_at,
-            Message.ticket_id == push.ticket_id,
-        )
-        .with_for_update(of=OutboxEntry, skip_locked=True)
-    )
-    await session.execute(delete(OutboxEntry).where(OutboxEntry.id.in_(superseded_ids)))
+    parameters = {"user": entry.recipient, "queued_at": entry.created_at, "ticket": push.ticket_id}
+    await session.execute(DELETE_SUPERSEDED_STATEMENT, parameters)
