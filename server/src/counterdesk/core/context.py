@@ -1,5 +1,6 @@
 """What a process needs to do its work: settings, adapters and transactions."""
 
+import asyncio
 from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
@@ -11,6 +12,8 @@ from counterdesk.core.database import create_database_engine
 from counterdesk.core.push_gateway import PushGateway
 from counterdesk.core.settings import Settings
 from counterdesk.core.task_queue import TaskPublisher, get_queued_outbox_kinds
+
+MAX_CONCURRENT_SEARCHES = 4
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -27,6 +30,7 @@ class AppContext:
         self.settings = settings
         self.adapters = adapters
         self.engine = create_database_engine(settings.database_url)
+        self.search_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SEARCHES)
         self.task_publisher = TaskPublisher(settings.redis_url)
         self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
 

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 
 from counterdesk.auth.current_user import CurrentUser
 from counterdesk.core.dependencies import DatabaseSession, TicketId
@@ -22,11 +22,12 @@ from counterdesk.tickets.schemas import (
     TicketUpdate,
     UserTicket,
 )
+from counterdesk.tickets.search.concurrency import limit_concurrent_searches
 
 router = APIRouter(prefix="/tickets", tags=["tickets"])
 
 
-@router.get("")
+@router.get("", dependencies=[Depends(limit_concurrent_searches, scope="function")])
 async def list_tickets(
     session: DatabaseSession,
     user: CurrentUser,

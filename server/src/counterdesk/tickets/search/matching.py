@@ -15,9 +15,12 @@ FIRST_SCAN_SIZE = 100
 MIN_SCAN_MATCH_RATE = 0.04
 # pg_trgm indexes only these characters under every database locale.
 TRIGRAM_PATTERN = re.compile("[a-z0-9]{3}")
-# A low work_mem makes the index's bitmap lossy, and the recheck of whole pages takes seconds.
 SEARCH_LIMITS = select(
-    func.set_config("work_mem", "32MB", True), func.set_config("statement_timeout", "5s", True)
+    # A low work_mem makes the index's bitmap lossy, and the recheck of whole pages takes seconds.
+    func.set_config("work_mem", "32MB", True),
+    # A parallel search would take the cores that other requests need.
+    func.set_config("max_parallel_workers_per_gather", "0", True),
+    func.set_config("statement_timeout", "5s", True),
 )
 
 
