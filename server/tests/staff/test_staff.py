@@ -22,3 +22,12 @@ async def test_staff_list_leaves_out_inactive_users(agent_client, factory, other
     await factory.update_row(other_agent, active=False)
 
     assert await list_staff_names(agent_client) == ["Test Agent"]
+
+
+async def test_profile_sorts_numbered_stores_by_value(create_staff_client, factory):
+    stores = [await factory.create_store(name) for name in ("Store 10", "store 2")]
+    client = await create_staff_client(await factory.create_staff_user(*stores))
+
+    profile = (await client.get("/me")).json()
+
+    assert [store["name"] for store in profile["stores"]] == ["store 2", "Store 10"]

@@ -1,6 +1,7 @@
 """Small text helpers."""
 
 import hashlib
+import re
 
 from email_validator import EmailNotValidError, validate_email
 
@@ -14,6 +15,11 @@ def truncate_text(text: str, max_length: int) -> str:
     if len(text) <= max_length:
         return text
     return text[: max_length - 1].rstrip() + "…"
+
+
+def get_natural_sort_key(text: str) -> str:
+    """Return a key that ignores case and puts "Store 2" before "Store 10"."""
+    return re.sub(r"\d+", lambda digits: digits[0].zfill(10), text.casefold())
 
 
 def is_mail_address(text: str) -> bool:

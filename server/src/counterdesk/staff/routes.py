@@ -4,6 +4,7 @@ from sqlalchemy import func, select
 from counterdesk.auth.current_user import CurrentUser
 from counterdesk.core.dependencies import Context, DatabaseSession
 from counterdesk.core.schemas import ItemList
+from counterdesk.core.text import get_natural_sort_key
 from counterdesk.models.account import Account
 from counterdesk.models.staff import StaffUser, StoreAccess
 from counterdesk.models.store import Store
@@ -19,14 +20,16 @@ async def get_me(context: Context, session: DatabaseSession, user: CurrentUser) 
         select(Store.id, Store.name, Store.active)
         .join(StoreAccess)
         .where(StoreAccess.user_id == user.id)
-        .order_by(func.lower(Store.name))
     )
     return Me(
         id=user.id,
         name=user.name,
         role=user.role,
         email=account.email,
-        stores=[StoreSummary.model_validate(store) for store in stores],
+        stores=[
+            StoreSummary.model_validate(store)
+            for store in sorted(stores, key=lambda store: get_natural_sort_key(store.name))
+        ],
         features=Features(
             push=context.adapters.push_gateway is not None,
             ai=context.adapters.ai_provider is not None,
