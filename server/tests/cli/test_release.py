@@ -8,6 +8,7 @@ import json
 import os
 import signal
 import subprocess
+import sys
 import sysconfig
 from contextlib import suppress
 from pathlib import Path
@@ -22,14 +23,15 @@ from tests.support.intake import build_request
 from tests.support.login import EMAIL, PASSWORD, complete_invite, sign_in
 from tests.support.sockets import connect_socket, receive_frame
 
-EXECUTABLE = os.environ.get(
-    "COUNTERDESK_EXECUTABLE", Path(sysconfig.get_path("scripts"), "counterdesk")
-)
+# `poetry -C server install` gives the script a relative shebang, and this test changes directory.
+LOCAL_COMMAND = [sys.executable, Path(sysconfig.get_path("scripts"), "counterdesk")]
+EXECUTABLE = os.environ.get("COUNTERDESK_EXECUTABLE")
+COMMAND = [EXECUTABLE] if EXECUTABLE else LOCAL_COMMAND
 TIMEOUT_SECONDS = 90
 
 
 def run_command(*arguments):
-    return json.loads(subprocess.check_output([EXECUTABLE, *arguments, "--json"]))
+    return json.loads(subprocess.check_output([*COMMAND, *arguments, "--json"]))
 
 
 @pytest.fixture
@@ -42,7 +44,7 @@ def deployment(smtp_receiver, monkeypatch, tmp_path, unused_tcp_port_factory):
         monkeypatch.setenv("PUBLIC_URL", f"http://127.0.0.1:{port}")
         run_command("migrate")
         processes = [
-            subprocess.Popen([EXECUTABLE, *arguments], stdout=log_file, stderr=log_file)
+            subprocess.Popen([*COMMAND, *arguments], stdout=log_file, stderr=log_file)
             for arguments in (["serve", "--port", str(port)], ["worker"])
         ]
         yield SimpleNamespace(host=f"127.0.0.1:{port}", log_path=log_path)
