@@ -6,6 +6,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import { InlineNotice } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getAttachmentError, getLengthError } from '@/services/sending/rules';
 import { hasDraftContent, type LocalDraft } from '@/store/draftMerging';
 
@@ -24,6 +25,8 @@ export function DraftNotice({
   onUndoAiDraft,
 }: DraftNoticeProps): ReactElement | null {
   const limitError = getLengthError(draft.body) ?? getAttachmentError(draft.attachments);
+  // The notice's own text holds a count, and would be spoken again at each keystroke.
+  useAnnouncement(limitError && 'This message is over a limit and cannot be sent.');
   if (limitError) return <InlineNotice icon={CircleAlert} color="danger" text={limitError} />;
   if (onUndoAiDraft) {
     const action = { label: 'Undo', onPress: onUndoAiDraft };
