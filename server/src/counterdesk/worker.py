@@ -33,12 +33,13 @@ REDIS_SOCKET_TIMEOUT_SECONDS = 5
 logger = structlog.get_logger()
 
 
-def build_outbox_job(kind: OutboxKind, handler: OutboxHandler) -> Job:
+def build_outbox_job(kind: OutboxKind, handler: OutboxHandler, *, runs_per_task: int = 1) -> Job:
     return Job(
         task_name=get_drain_task_name(kind),
         queue_name=get_queue_name(kind),
         interval=timedelta(seconds=5),
         concurrency=4,
+        runs_per_task=runs_per_task,
         run_step=partial(handle_next_entry, kind=kind, handler=handler),
     )
 
@@ -52,7 +53,8 @@ async def prune_expired_data(context: AppContext) -> bool:
 
 
 JOBS = (
-    build_outbox_job(OutboxKind.PUSH, send_push_entry),
+    # One ticket queues a push for each of its store's staff.
+    build_outbox_job(OutboxKind.PUSH, send_push_entry, runs_per_task=4),
     build_outbox_job(OutboxKind.MAIL, send_mail_entry),
     build_outbox_job(OutboxKind.WEBHOOK, send_webhook_entry),
     Job(

@@ -6,8 +6,14 @@ from structlog.testing import capture_logs
 from counterdesk.core.jobs import Job, JobRunner
 
 
-def create_runner(run_step):
-    job = Job(task_name="job", queue_name="jobs", interval=timedelta(seconds=1), run_step=run_step)
+def create_runner(run_step, **options):
+    job = Job(
+        task_name="job",
+        queue_name="jobs",
+        interval=timedelta(seconds=1),
+        run_step=run_step,
+        **options,
+    )
     return JobRunner(job, context=None)
 
 
@@ -49,3 +55,16 @@ async def test_failed_step_is_logged_and_not_raised_to_celery():
         await create_runner(run_step).run()
 
     assert [log["event"] for log in logs] == ["job_failed"]
+
+
+async def test_one_task_can_start_several_runs_at_once():
+    barrier = asyncio.Barrier(3)
+    arrival_indexes = []
+
+    async def run_step(_context):
+        arrival_indexes.append(await asyncio.wait_for(barrier.wait(), timeout=5))
+        return False
+
+    await create_runner(run_step, concurrency=3, runs_per_task=3).run()
+
+    assert sorted(arrival_indexes) == [0, 1, 2]

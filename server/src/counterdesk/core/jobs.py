@@ -19,6 +19,8 @@ class Job:
     queue_name: str
     interval: timedelta
     concurrency: int = 1
+    # Above 1 where one task usually stands for several units of work.
+    runs_per_task: int = 1
     # Does one unit of work, and returns whether more may be waiting.
     run_step: Callable[[AppContext], Awaitable[bool]]
 
@@ -35,6 +37,9 @@ class JobRunner:
         self._is_stopping = False
 
     async def run(self) -> None:
+        await asyncio.gather(*(self._run_steps() for _ in range(self.job.runs_per_task)))
+
+    async def _run_steps(self) -> None:
         # A run that has not started yet will find the work that this call was made for.
         if self._has_waiting_run:
             return
