@@ -1,3 +1,4 @@
+from collections.abc import Awaitable, Callable
 from typing import Annotated
 from uuid import UUID
 
@@ -121,6 +122,21 @@ async def update_staff_user(
     print_record(record, as_json=as_json)
 
 
+async def change_store_access(
+    apply_change: Callable[[AsyncSession, StaffUser, list[UUID]], Awaitable[None]],
+    ctx: typer.Context,
+    email: str,
+    stores: list[str] | None,
+    all_stores: bool,
+) -> Record:
+    require_store_option(stores, all_stores)
+    async with begin_transaction() as session:
+        user = await staff.get_staff_user(session, email)
+        store_ids = await resolve_store_ids(session, get_option_values(ctx, stores), all_stores)
+        await apply_change(session, user, store_ids)
+        return await load_staff_record(session, user)
+
+
 @app.command("grant", context_settings=ALLOW_EXTRA_ARGUMENTS)
 @run_in_event_loop
 async def grant_store_access(
@@ -131,12 +147,7 @@ async def grant_store_access(
     as_json: JsonOption = False,
 ) -> None:
     """Give access to stores."""
-    require_store_option(stores, all_stores)
-    async with begin_transaction() as session:
-        user = await staff.get_staff_user(session, email)
-        store_ids = await resolve_store_ids(session, get_option_values(ctx, stores), all_stores)
-        await access.grant_store_access(session, user, store_ids)
-        record = await load_staff_record(session, user)
+    record = await change_store_access(access.grant_store_access, ctx, email, stores, all_stores)
     print_record(record, as_json=as_json)
 
 
@@ -150,12 +161,7 @@ async def revoke_store_access(
     as_json: JsonOption = False,
 ) -> None:
     """End access to stores, and unassign the user's unresolved tickets there."""
-    require_store_option(stores, all_stores)
-    async with begin_transaction() as session:
-        user = await staff.get_staff_user(session, email)
-        store_ids = await resolve_store_ids(session, get_option_values(ctx, stores), all_stores)
-        await access.revoke_store_access(session, user, store_ids)
-        record = await load_staff_record(session, user)
+    record = await change_store_access(access.revoke_store_access, ctx, email, stores, all_stores)
     print_record(record, as_json=as_json)
 
 
