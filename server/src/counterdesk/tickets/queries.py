@@ -48,7 +48,7 @@ SCOPED_TICKET_QUERY = USER_TICKET_QUERY.where(IS_SCOPED_TICKET)
 
 
 def get_row_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
-    """Return plain dicts, which pydantic validates several times faster than rows."""
+    """Return each row as a dict by column name, for pydantic to validate."""
     names = list(result.keys())
     return [dict(zip(names, row, strict=True)) for row in result]
 
